@@ -1,0 +1,41 @@
+"""Answers every failure with an `ErrorBody`."""
+
+from collections.abc import Mapping, Sequence
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic import JsonValue
+from starlette.exceptions import HTTPException
+
+from jornada.errors import ApiError, ErrorCode
+
+CODES_BY_HTTP_STATUS = {404: ErrorCode.NOT_FOUND, 405: ErrorCode.METHOD_NOT_ALLOWED}
+
+
+def build_error_response(error: ApiError, headers: Mapping[str, str] | None = None) -> JSONResponse:
+    return JSONResponse(error.body.model_dump(mode="json"), error.code.status, headers)
+
+
+def build_validation_error(problems: Sequence[Mapping[str, Any]]) -> ApiError:
+    """Name each invalid field and its rule, without echoing the value."""
+    fields: dict[str, JsonValue] = {
+        ".".join(map(str, problem["loc"])): problem["msg"] for problem in problems[:20]
+    }
+    return ApiError(ErrorCode.INVALID_INPUT, f"Invalid fields: {', '.join(fields)}.", fields=fields)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
+        return build_error_response(build_validation_error(error.errors()))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        code = CODES_BY_HTTP_STATUS.get(error.status_code, ErrorCode.INVALID_INPUT)
+        return build_error_response(ApiError(code, error.detail), error.headers)

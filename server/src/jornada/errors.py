@@ -1,0 +1,86 @@
+"""The error catalogue. The app maps each stable `code` to the user's words."""
+
+from enum import StrEnum
+from typing import Self
+
+from pydantic import JsonValue
+
+from jornada.schema_types import Schema
+
+
+class ErrorCode(StrEnum):
+    status: int
+
+    def __new__(cls, code: str, status: int) -> Self:
+        member = str.__new__(cls, code)
+        member._value_ = code
+        member.status = status
+        return member
+
+    # Requests
+    NOT_FOUND = "not_found", 404
+    METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    BODY_TOO_LARGE = "body_too_large", 413
+    INVALID_INPUT = "invalid_input", 422
+    RATE_LIMITED = "rate_limited", 429
+    INTERNAL_ERROR = "internal_error", 500
+    SERVICE_UNAVAILABLE = "service_unavailable", 503
+
+    # Sessions
+    INVALID_CODE = "invalid_code", 400
+    CODE_EXPIRED = "code_expired", 400
+    TOO_MANY_ATTEMPTS = "too_many_attempts", 400
+    INVALID_ACCESS_TOKEN = "invalid_access_token", 401
+    INVALID_REFRESH_TOKEN = "invalid_refresh_token", 401
+
+    # Access and teams
+    NOT_A_MEMBER = "not_a_member", 403
+    PERMISSION_DENIED = "permission_denied", 403
+    NO_LOGBOOK_ACCESS = "no_logbook_access", 403
+
+    # Sync
+    PARENT_DELETED = "parent_deleted", 403
+    ENTRY_LOCKED = "entry_locked", 403
+    LOGBOOK_NOT_EMPTY = "logbook_not_empty", 403
+    EDIT_CONFLICT = "edit_conflict", 409
+    ENTRY_DELETED = "entry_deleted", 409
+    DEPENDENCY_HELD = "dependency_held", 424
+
+    # Media
+    UPLOAD_OFFSET_MISMATCH = "upload_offset_mismatch", 409
+    MEDIA_NOT_UPLOADED = "media_not_uploaded", 409
+    CHECKSUM_MISMATCH = "checksum_mismatch", 422
+    MEDIA_BELONGS_TO_ANOTHER_RECORD = "media_belongs_to_another_record", 422
+    INVALID_MEDIA = "invalid_media", 422
+
+    # Tasks
+    TASK_NOT_ASSIGNED = "task_not_assigned", 403
+
+    # Signatures and transcription
+    SIGNATURE_CLOSED = "signature_closed", 403
+
+    # Reports
+    REPORT_EMPTY = "report_empty", 422
+
+    # Imports
+    IMPORT_UNREADABLE = "import_unreadable", 422
+
+    # Plans
+    LOGBOOK_LIMIT_REACHED = "logbook_limit_reached", 402
+    MEMBER_LIMIT_REACHED = "member_limit_reached", 402
+    STORAGE_LIMIT_REACHED = "storage_limit_reached", 402
+
+
+class ErrorBody(Schema):
+    code: ErrorCode
+    message: str
+    details: dict[str, JsonValue]
+
+
+class ApiError(Exception):
+    """A refusal with a stable code. `details` holds the values that the app's message needs."""
+
+    def __init__(self, code: ErrorCode, message: str, **details: JsonValue) -> None:
+        super().__init__(message)
+        self.code = code
+        self.body = ErrorBody(code=code, message=message, details=details)

@@ -1,0 +1,28 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from jornada.database import SyncedRow, get_current_time
+from jornada.media.schemas import MediaType, TranscriptState
+
+
+class Media(SyncedRow):
+    __tablename__ = "media"
+
+    type: Mapped[MediaType] = mapped_column(Text)
+    # The entry, signature, report template or workspace that the file permanently belongs to.
+    owner_id: Mapped[UUID]
+    # None for a logo, which every member may read.
+    logbook_id: Mapped[UUID | None]
+    entry_id: Mapped[UUID | None] = mapped_column(index=True)
+    uploader_id: Mapped[UUID]
+    mime: Mapped[str]
+    bytes: Mapped[int]
+    sha256: Mapped[str]
+    is_uploaded: Mapped[bool] = mapped_column(default=False)
+    transcript_state: Mapped[TranscriptState] = mapped_column(Text, default="none")
+    transcript: Mapped[str | None]
+    transcript_error: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

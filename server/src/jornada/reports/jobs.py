@@ -1,0 +1,3 @@
+from jornada.jobs.definitions import JobDefinition
+
+JOBS: list[JobDefinition] = []
