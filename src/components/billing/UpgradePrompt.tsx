@@ -1,0 +1,4 @@
+/** The sheet that `showUpgradePrompt` opens. */
+export function UpgradePrompt() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Tells the user about each reply from support. */
+export function SupportNotifier() {
+  return null;
+}

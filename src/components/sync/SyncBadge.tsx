@@ -1,0 +1,4 @@
+/** Synced, the pending count, or Offline. It opens the Sync status screen. */
+export function SyncBadge() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { createRecordTable } from './recordTable';
+
+export const REPORT_SCHEMA = [createRecordTable('report_templates')];

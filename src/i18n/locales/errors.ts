@@ -1,0 +1,144 @@
+import type { ErrorCode } from '../../domain/errors';
+
+export const en: Record<ErrorCode, string> = {
+  // Device
+  network_unreachable: 'Jornada can’t reach the server. Check your connection and try again.',
+  device_storage_full:
+    'This device is out of space, so nothing was saved. Free some space and try again.',
+  camera_denied:
+    'Jornada isn’t allowed to use the camera. You can still add photos from the gallery.',
+  camera_unavailable: 'This device has no camera available. Add photos from the gallery.',
+  microphone_denied: 'Jornada isn’t allowed to use the microphone. You can still attach a file.',
+  image_unreadable: '“{{name}}” isn’t a photo that can be opened. It may be damaged.',
+  image_too_large: '“{{name}}” is larger than 210 megapixels.',
+  file_too_large: '“{{name}}” is larger than the 25 MB limit.',
+  file_empty: '“{{name}}” is empty.',
+  file_unreadable: '“{{name}}” couldn’t be read. Download it to this device first.',
+  media_file_missing: 'The file is no longer on this device.',
+
+  // Requests
+  not_found: 'This no longer exists.',
+  method_not_allowed: 'This version of Jornada is out of date. Update it and try again.',
+  body_too_large: 'That is too large to send.',
+  invalid_input: 'Some values aren’t valid. Check them and try again.',
+  rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  internal_error: 'Something went wrong. Try again.',
+  service_unavailable: 'The server is busy right now. Try again in a moment.',
+
+  // Sessions
+  invalid_code: 'That code isn’t right. Check the latest email and try again.',
+  code_expired: 'That code has expired. Ask for a new one.',
+  too_many_attempts: 'Too many wrong codes. Ask for a new one.',
+  invalid_access_token: 'Your session has ended. Sign in again.',
+  invalid_refresh_token: 'Your session has ended. Sign in again.',
+
+  // Access and teams
+  not_a_member: 'You are no longer a member of this workspace.',
+  permission_denied: 'Your role doesn’t allow this. Ask an admin.',
+  no_logbook_access: 'You no longer have access to this logbook.',
+
+  // Sync
+  parent_deleted: 'What it belonged to has been deleted.',
+  entry_locked: 'The entry is signed, so only an admin can change it.',
+  logbook_not_empty: 'Only an empty logbook can be deleted. Archive it instead.',
+  edit_conflict: 'Someone else changed the same fields.',
+  entry_deleted: 'The entry was deleted. Your edit is kept in its history.',
+  dependency_held: 'It is waiting for an earlier change.',
+
+  // Media
+  upload_offset_mismatch: 'The upload was interrupted. It will resume.',
+  media_not_uploaded: 'The file hasn’t been uploaded yet.',
+  checksum_mismatch: 'The file was damaged on its way. Try again.',
+  media_belongs_to_another_record: 'An attachment belongs to another entry.',
+  invalid_media: 'The file is damaged, or isn’t the type it claims to be.',
+
+  // Tasks
+  task_not_assigned: 'This task is assigned to someone else.',
+
+  // Signatures and transcription
+  signature_closed: 'This signature request is no longer open.',
+
+  // Reports
+  report_empty: 'No entries match. Widen the dates or filters.',
+
+  // Imports
+  import_unreadable: 'This isn’t an Excel or CSV file that can be read.',
+
+  // Plans
+  logbook_limit_reached: 'The free plan includes 3 logbooks.',
+  member_limit_reached: 'The free plan includes 1 person besides the owner.',
+  storage_limit_reached: 'The free plan includes 2 GB of photos, audio and files.',
+};
+
+export const es: typeof en = {
+  // Device
+  network_unreachable:
+    'Jornada no puede conectar con el servidor. Revisa la conexión y vuelve a intentarlo.',
+  device_storage_full:
+    'No queda espacio en este dispositivo y no se ha guardado nada. Libera espacio y vuelve a intentarlo.',
+  camera_denied:
+    'Jornada no tiene permiso para usar la cámara. Puedes añadir fotos desde la galería.',
+  camera_unavailable:
+    'Este dispositivo no tiene una cámara disponible. Añade fotos desde la galería.',
+  microphone_denied: 'Jornada no tiene permiso para usar el micrófono. Puedes adjuntar un archivo.',
+  image_unreadable: '«{{name}}» no es una foto que se pueda abrir. Puede que esté dañada.',
+  image_too_large: '«{{name}}» supera los 210 megapíxeles.',
+  file_too_large: '«{{name}}» supera el límite de 25 MB.',
+  file_empty: '«{{name}}» está vacío.',
+  file_unreadable: 'No se pudo leer «{{name}}». Descárgalo antes en este dispositivo.',
+  media_file_missing: 'El archivo ya no está en este dispositivo.',
+
+  // Requests
+  not_found: 'Esto ya no existe.',
+  method_not_allowed:
+    'Esta versión de Jornada está desactualizada. Actualízala y vuelve a intentarlo.',
+  body_too_large: 'Es demasiado grande para enviarlo.',
+  invalid_input: 'Algunos datos no son válidos. Revísalos y vuelve a intentarlo.',
+  rate_limited: 'Demasiados intentos. Espera unos minutos y vuelve a intentarlo.',
+  internal_error: 'Algo ha fallado. Vuelve a intentarlo.',
+  service_unavailable: 'El servidor está ocupado. Vuelve a intentarlo en un momento.',
+
+  // Sessions
+  invalid_code: 'El código no es correcto. Revisa el último correo y vuelve a intentarlo.',
+  code_expired: 'El código ha caducado. Pide uno nuevo.',
+  too_many_attempts: 'Demasiados códigos incorrectos. Pide uno nuevo.',
+  invalid_access_token: 'Tu sesión ha terminado. Vuelve a entrar.',
+  invalid_refresh_token: 'Tu sesión ha terminado. Vuelve a entrar.',
+
+  // Access and teams
+  not_a_member: 'Ya no eres miembro de este espacio.',
+  permission_denied: 'Tu rol no lo permite. Pídeselo a un administrador.',
+  no_logbook_access: 'Ya no tienes acceso a esta bitácora.',
+
+  // Sync
+  parent_deleted: 'Aquello a lo que pertenecía se ha eliminado.',
+  entry_locked: 'El registro está firmado y solo un administrador puede cambiarlo.',
+  logbook_not_empty: 'Solo se puede eliminar una bitácora vacía. Archívala en su lugar.',
+  edit_conflict: 'Otra persona cambió los mismos campos.',
+  entry_deleted: 'El registro se eliminó. Tu cambio se conserva en su historial.',
+  dependency_held: 'Está esperando a un cambio anterior.',
+
+  // Media
+  upload_offset_mismatch: 'La subida se interrumpió. Se reanudará.',
+  media_not_uploaded: 'El archivo aún no se ha subido.',
+  checksum_mismatch: 'El archivo se dañó al enviarse. Vuelve a intentarlo.',
+  media_belongs_to_another_record: 'Un adjunto pertenece a otro registro.',
+  invalid_media: 'El archivo está dañado o no es del tipo que indica.',
+
+  // Tasks
+  task_not_assigned: 'Esta tarea está asignada a otra persona.',
+
+  // Signatures and transcription
+  signature_closed: 'Esta solicitud de firma ya no está abierta.',
+
+  // Reports
+  report_empty: 'Ningún registro coincide. Amplía las fechas o los filtros.',
+
+  // Imports
+  import_unreadable: 'No es un archivo Excel o CSV que se pueda leer.',
+
+  // Plans
+  logbook_limit_reached: 'El plan gratuito incluye 3 bitácoras.',
+  member_limit_reached: 'El plan gratuito incluye 1 persona además del propietario.',
+  storage_limit_reached: 'El plan gratuito incluye 2 GB de fotos, audios y archivos.',
+};

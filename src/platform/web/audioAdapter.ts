@@ -1,0 +1,5 @@
+import type { AudioAdapter } from '../audio';
+
+export function createAudioAdapter(): AudioAdapter {
+  return {};
+}

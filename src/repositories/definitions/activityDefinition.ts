@@ -1,0 +1,3 @@
+import type { RecordDefinition } from './RecordDefinition';
+
+export const activityDefinition: RecordDefinition<'activity'> = { table: 'activities' };

@@ -1,0 +1,3 @@
+import type { RecordDefinition } from './RecordDefinition';
+
+export const memberDefinition: RecordDefinition<'member'> = { table: 'members' };

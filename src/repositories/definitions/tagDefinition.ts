@@ -1,0 +1,3 @@
+import type { RecordDefinition } from './RecordDefinition';
+
+export const tagDefinition: RecordDefinition<'tag'> = { table: 'tags' };

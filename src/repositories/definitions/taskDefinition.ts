@@ -1,0 +1,3 @@
+import type { RecordDefinition } from './RecordDefinition';
+
+export const taskDefinition: RecordDefinition<'task'> = { table: 'tasks' };

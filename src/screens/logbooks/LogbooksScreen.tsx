@@ -1,0 +1,4 @@
+/** The Logbooks tab. */
+export function LogbooksScreen() {
+  return null;
+}

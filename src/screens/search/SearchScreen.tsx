@@ -1,0 +1,4 @@
+/** The Search tab. */
+export function SearchScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** The Tasks tab. */
+export function TasksScreen() {
+  return null;
+}
