@@ -55,6 +55,9 @@ class ErrorCode(StrEnum):
 
     # Tasks
     TASK_NOT_ASSIGNED = "task_not_assigned", 403
+    TASK_NOT_FOUND = "task_not_found", 403
+    ASSIGNEE_UNAVAILABLE = "assignee_unavailable", 403
+    CHECKLIST_TOO_LONG = "checklist_too_long", 403
 
     # Signatures and transcription
     SIGNATURE_CLOSED = "signature_closed", 403
@@ -69,6 +72,11 @@ class ErrorCode(StrEnum):
     LOGBOOK_LIMIT_REACHED = "logbook_limit_reached", 402
     MEMBER_LIMIT_REACHED = "member_limit_reached", 402
     STORAGE_LIMIT_REACHED = "storage_limit_reached", 402
+    TRIAL_ALREADY_USED = "trial_already_used", 409
+    PURCHASE_NOT_VERIFIED = "purchase_not_verified", 403
+    PURCHASE_IN_USE = "purchase_in_use", 409
+    PURCHASES_UNAVAILABLE = "purchases_unavailable", 403
+    OWNS_SHARED_WORKSPACE = "owns_shared_workspace", 409
 
 
 class ErrorBody(Schema):

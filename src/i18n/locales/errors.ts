@@ -54,6 +54,9 @@ export const en: Record<ErrorCode, string> = {
 
   // Tasks
   task_not_assigned: 'This task is assigned to someone else.',
+  task_not_found: 'This task no longer exists. Its series may have ended.',
+  assignee_unavailable: 'That person can’t take tasks in this logbook. Choose someone else.',
+  checklist_too_long: 'A checklist can have up to {{limit}} items.',
 
   // Signatures and transcription
   signature_closed: 'This signature request is no longer open.',
@@ -68,6 +71,13 @@ export const en: Record<ErrorCode, string> = {
   logbook_limit_reached: 'The free plan includes 3 logbooks.',
   member_limit_reached: 'The free plan includes 1 person besides the owner.',
   storage_limit_reached: 'The free plan includes 2 GB of photos, audio and files.',
+  trial_already_used: 'This workspace has already had its trial.',
+  purchase_not_verified: 'The store didn’t confirm that purchase, so the plan hasn’t changed.',
+  purchase_in_use: 'That subscription already belongs to another workspace.',
+  purchases_unavailable:
+    'PRO can’t be bought in this version of Jornada. Contact support to get it.',
+  owns_shared_workspace:
+    'Other people still work in “{{name}}”. Remove them, or delete that workspace, first.',
 };
 
 export const es: typeof en = {
@@ -127,6 +137,9 @@ export const es: typeof en = {
 
   // Tasks
   task_not_assigned: 'Esta tarea está asignada a otra persona.',
+  task_not_found: 'Esta tarea ya no existe. Puede que su serie haya terminado.',
+  assignee_unavailable: 'Esa persona no puede recibir tareas en esta bitácora. Elige a otra.',
+  checklist_too_long: 'Una lista puede tener hasta {{limit}} pasos.',
 
   // Signatures and transcription
   signature_closed: 'Esta solicitud de firma ya no está abierta.',
@@ -141,4 +154,11 @@ export const es: typeof en = {
   logbook_limit_reached: 'El plan gratuito incluye 3 bitácoras.',
   member_limit_reached: 'El plan gratuito incluye 1 persona además del propietario.',
   storage_limit_reached: 'El plan gratuito incluye 2 GB de fotos, audios y archivos.',
+  trial_already_used: 'Este espacio ya ha usado su prueba.',
+  purchase_not_verified: 'La tienda no ha confirmado la compra, así que el plan no ha cambiado.',
+  purchase_in_use: 'Esa suscripción ya pertenece a otro espacio.',
+  purchases_unavailable:
+    'En esta versión de Jornada no se puede comprar PRO. Escribe a soporte para conseguirlo.',
+  owns_shared_workspace:
+    'Todavía hay otras personas en «{{name}}». Quítalas o elimina ese espacio antes.',
 };

@@ -415,15 +415,30 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("logbook_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("schedule", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("repeat", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("checklist", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("is_skipped", sa.Boolean(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("successor_id", sa.Uuid(), nullable=True),
         sa.Column("last_progress_percent", sa.Integer(), nullable=False),
+        sa.Column("progress_points", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("undone_entry_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("awaits_email", sa.Boolean(), nullable=False),
         sa.Column("changed_at", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["workspace_id"], ["workspaces.id"], name=op.f("fk_tasks_workspace_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_tasks")),
+    )
+    op.create_index(
+        op.f("ix_tasks_workspace_id_assignee_id"), "tasks", ["workspace_id", "assignee_id"], unique=False
     )
     op.create_index(
         op.f("ix_tasks_workspace_id_changed_at"), "tasks", ["workspace_id", "changed_at"], unique=False
