@@ -61,6 +61,7 @@ class ErrorCode(StrEnum):
 
     # Signatures and transcription
     SIGNATURE_CLOSED = "signature_closed", 403
+    SIGNER_UNAVAILABLE = "signer_unavailable", 403
 
     # Reports
     REPORT_EMPTY = "report_empty", 422

@@ -60,6 +60,7 @@ export const en: Record<ErrorCode, string> = {
 
   // Signatures and transcription
   signature_closed: 'This signature request is no longer open.',
+  signer_unavailable: 'That person can no longer sign entries in this logbook.',
 
   // Reports
   report_empty: 'No entries match. Widen the dates or filters.',
@@ -143,6 +144,7 @@ export const es: typeof en = {
 
   // Signatures and transcription
   signature_closed: 'Esta solicitud de firma ya no está abierta.',
+  signer_unavailable: 'Esa persona ya no puede firmar registros de esta bitácora.',
 
   // Reports
   report_empty: 'Ningún registro coincide. Amplía las fechas o los filtros.',

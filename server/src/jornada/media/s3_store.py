@@ -1,0 +1,51 @@
+"""A `FileStore` on an S3-compatible bucket. boto3 reads the credentials from its usual sources."""
+
+import shutil
+import tempfile
+from typing import TYPE_CHECKING, BinaryIO, cast
+
+import boto3
+from botocore.config import Config
+
+from jornada.limits import MEGABYTE
+
+if TYPE_CHECKING:
+    from mypy_boto3_s3.type_defs import ObjectIdentifierTypeDef
+
+MAX_IN_MEMORY_BYTES = 4 * MEGABYTE
+CLIENT_CONFIG = Config(
+    connect_timeout=5, read_timeout=30, retries={"mode": "standard"}, max_pool_connections=40
+)
+
+
+class S3FileStore:
+    def __init__(self, bucket: str, endpoint_url: str | None = None) -> None:
+        self.bucket = bucket
+        self.client = boto3.Session().client("s3", endpoint_url=endpoint_url, config=CLIENT_CONFIG)
+
+    def write_file(self, key: str, source: BinaryIO) -> None:
+        self.client.upload_fileobj(source, self.bucket, key)
+
+    def open_file(self, key: str) -> BinaryIO:
+        """Return a seekable copy, as Pillow, PyAV and `zipfile` need. A large one is held on disk."""
+        try:
+            body = self.client.get_object(Bucket=self.bucket, Key=key)["Body"]
+        except self.client.exceptions.NoSuchKey as error:
+            raise FileNotFoundError(f"Bucket {self.bucket!r} has no key {key!r}.") from error
+        copy = tempfile.SpooledTemporaryFile(max_size=MAX_IN_MEMORY_BYTES)  # noqa: SIM115
+        with body:
+            shutil.copyfileobj(body, copy)
+        copy.seek(0)
+        return cast(BinaryIO, copy)
+
+    def delete_files(self, key_prefix: str) -> None:
+        paginator = self.client.get_paginator("list_objects_v2")
+        for page in paginator.paginate(Bucket=self.bucket, Prefix=f"{key_prefix}/"):
+            objects: list[ObjectIdentifierTypeDef] = [
+                {"Key": item["Key"]} for item in page.get("Contents", [])
+            ]
+            if objects:
+                response = self.client.delete_objects(Bucket=self.bucket, Delete={"Objects": objects})
+                # S3 answers 200 even when it could not delete some of the keys.
+                if errors := response.get("Errors"):
+                    raise OSError(f"Deleting under {key_prefix!r} failed for {len(errors)} keys: {errors[0]}")
