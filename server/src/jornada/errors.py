@@ -37,6 +37,12 @@ class ErrorCode(StrEnum):
     NOT_A_MEMBER = "not_a_member", 403
     PERMISSION_DENIED = "permission_denied", 403
     NO_LOGBOOK_ACCESS = "no_logbook_access", 403
+    OWNER_PROTECTED = "owner_protected", 403
+    LAST_ADMIN = "last_admin", 403
+    INVITATION_NOT_FOUND = "invitation_not_found", 404
+    ALREADY_A_MEMBER = "already_a_member", 409
+    INVITATION_EXPIRED = "invitation_expired", 410
+    INVALID_TASK_RECIPIENT = "invalid_task_recipient", 422
 
     # Sync
     PARENT_DELETED = "parent_deleted", 403

@@ -36,6 +36,12 @@ export const en: Record<ErrorCode, string> = {
   not_a_member: 'You are no longer a member of this workspace.',
   permission_denied: 'Your role doesn’t allow this. Ask an admin.',
   no_logbook_access: 'You no longer have access to this logbook.',
+  owner_protected: 'The owner always keeps their role and stays in the workspace.',
+  last_admin: 'You are the only admin. Make someone else an admin first, or ask the owner.',
+  invitation_not_found: 'This invitation has been withdrawn or already answered.',
+  already_a_member: '{{email}} is already in this workspace.',
+  invitation_expired: 'This invitation has expired. Ask for a new one.',
+  invalid_task_recipient: 'That person can’t take the tasks. Choose someone else.',
 
   // Sync
   parent_deleted: 'What it belonged to has been deleted.',
@@ -120,6 +126,12 @@ export const es: typeof en = {
   not_a_member: 'Ya no eres miembro de este espacio.',
   permission_denied: 'Tu rol no lo permite. Pídeselo a un administrador.',
   no_logbook_access: 'Ya no tienes acceso a esta bitácora.',
+  owner_protected: 'El propietario siempre conserva su rol y permanece en el espacio.',
+  last_admin: 'No hay más administradores. Nombra antes a otra persona o pídeselo al propietario.',
+  invitation_not_found: 'Esta invitación se ha retirado o ya se ha respondido.',
+  already_a_member: '{{email}} ya está en este espacio.',
+  invitation_expired: 'Esta invitación ha caducado. Pide una nueva.',
+  invalid_task_recipient: 'Esa persona no puede recibir las tareas. Elige a otra.',
 
   // Sync
   parent_deleted: 'Aquello a lo que pertenecía se ha eliminado.',

@@ -31,4 +31,5 @@ class Notification(UserActionRow):
 
     kind: Mapped[NotificationKind] = mapped_column(Text)
     user_id: Mapped[UUID]
+    comment_id: Mapped[UUID | None] = mapped_column(index=True)
     is_read: Mapped[bool] = mapped_column(default=False)

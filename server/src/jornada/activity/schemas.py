@@ -19,7 +19,9 @@ ActivityKind = Literal[
 NotificationKind = Literal[
     "mentioned",
     "commented",
+    "member_joined",
     "role_changed",
+    "access_changed",
     "task_assigned",
     "task_completed",
     "signature_requested",
@@ -34,7 +36,7 @@ class UserActionRecord(SyncedRecord):
     logbook_id: UUID | None
     entry_id: UUID | None
     task_id: UUID | None
-    # The title of the entry or task, or the new role.
+    # The title of the entry or task, a member's role, or the names of a collaborator's logbooks.
     subject: str
     created_at: Instant
 
@@ -48,6 +50,7 @@ class ActivityRecord(UserActionRecord):
 
 class NotificationRecord(UserActionRecord):
     kind: NotificationKind
+    comment_id: UUID | None
     is_read: bool
 
 

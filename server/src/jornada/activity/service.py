@@ -26,11 +26,18 @@ def record_activity(
 
 
 def notify_users(
-    context: WriteContext, kind: NotificationKind, topic: Topic, user_ids: Iterable[UUID]
+    context: WriteContext,
+    kind: NotificationKind,
+    topic: Topic,
+    user_ids: Iterable[UUID],
+    *,
+    comment_id: UUID | None = None,
 ) -> None:
     """Add an inbox item for each of `user_ids` but the caller."""
     for user_id in set(user_ids) - {context.access.user_id}:
-        context.session.add(Notification(kind=kind, user_id=user_id, **build_columns(context, topic)))
+        context.session.add(
+            Notification(kind=kind, user_id=user_id, comment_id=comment_id, **build_columns(context, topic))
+        )
 
 
 def build_columns(context: WriteContext, topic: Topic) -> dict[str, object]:

@@ -318,6 +318,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
         sa.Column("is_read", sa.Boolean(), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=False),
         sa.Column("logbook_id", sa.Uuid(), nullable=True),
@@ -334,6 +335,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_notifications")),
     )
+    op.create_index(op.f("ix_notifications_comment_id"), "notifications", ["comment_id"], unique=False)
     op.create_index(
         op.f("ix_notifications_workspace_id_changed_at"),
         "notifications",
@@ -391,6 +393,21 @@ def upgrade() -> None:
         "signatures",
         ["workspace_id", "changed_at"],
         unique=False,
+    )
+    op.create_table(
+        "support_messages",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("is_reply", sa.Boolean(), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("training", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_support_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_support_messages")),
     )
     op.create_table(
         "tags",
