@@ -70,6 +70,17 @@ class Transaction:
             self.clocks[workspace_id] = WorkspaceClock(self.session, workspace_id)
         return self.clocks[workspace_id]
 
+    @contextmanager
+    def begin_savepoint(self) -> Iterator[None]:
+        """Undo the block's writes, events and jobs when it raises."""
+        event_count, job_count = len(self.events), len(self.job_ids)
+        try:
+            with self.session.begin_nested():
+                yield
+        except Exception:
+            del self.events[event_count:], self.job_ids[job_count:]
+            raise
+
     def publish_event(self, event: Event) -> None:
         self.events.append(event)
 
@@ -86,6 +97,8 @@ class Runtime:
         self.services = services
         self.engine = create_database_engine(settings.database_url)
         self.snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
+        # For single statements. It avoids a ROLLBACK, which makes psycopg drop its prepared statements.
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.redis = Redis.from_url(
             settings.redis_url,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,

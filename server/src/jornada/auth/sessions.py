@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from jornada.auth.models import DeviceSession, User
 from jornada.auth.schemas import SignInResult, UserProfile
@@ -19,6 +19,8 @@ from jornada.errors import ApiError, ErrorCode
 from jornada.runtime import Runtime, Transaction
 
 SESSION_LIFETIME = timedelta(days=180)
+
+SELECT_SESSION_USER = select(DeviceSession.user_id).where(DeviceSession.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -59,8 +61,8 @@ def refresh_session(transaction: Transaction, refresh_token: str) -> str:
 
 def authenticate_token(runtime: Runtime, access_token: str) -> Caller:
     session_id = decode_access_token(runtime.settings, access_token)
-    with runtime.engine.connect() as connection:
-        user_id = connection.scalar(select(DeviceSession.user_id).where(DeviceSession.id == session_id))
+    with runtime.autocommit_engine.connect() as connection:
+        user_id = connection.scalar(SELECT_SESSION_USER, {"session_id": session_id})
     if user_id is None:
         raise ApiError(ErrorCode.INVALID_ACCESS_TOKEN, "The session is revoked.")
     return Caller(user_id, session_id)

@@ -1,9 +1,10 @@
 """What a user enters in an entry. Each top-level field is one unit of the merge."""
 
+from collections.abc import Sequence
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from jornada.limits import MAX_ATTACHMENT_COUNT, MAX_AUDIO_DURATION_MS, MAX_TAG_COUNT
 from jornada.media.markup import Mark
@@ -92,10 +93,18 @@ class AudioAttachment(BaseAttachment):
     corrected_transcript: LongText | None
 
 
+def validate_unique_ids(elements: Sequence[EntryTag | BaseAttachment]) -> Sequence[EntryTag | BaseAttachment]:
+    if len({element.id for element in elements}) < len(elements):
+        raise ValueError("two elements have the same id")
+    return elements
+
+
 EntryDetails = Annotated[GeneralDetails | ItemMovementDetails | PersonDetails, Field(discriminator="kind")]
 Attachment = Annotated[PhotoAttachment | FileAttachment | AudioAttachment, Field(discriminator="type")]
-TagList = Annotated[list[EntryTag], Field(max_length=MAX_TAG_COUNT)]
-AttachmentList = Annotated[list[Attachment], Field(max_length=MAX_ATTACHMENT_COUNT)]
+TagList = Annotated[list[EntryTag], Field(max_length=MAX_TAG_COUNT), AfterValidator(validate_unique_ids)]
+AttachmentList = Annotated[
+    list[Attachment], Field(max_length=MAX_ATTACHMENT_COUNT), AfterValidator(validate_unique_ids)
+]
 
 
 class EntryContent(Schema):

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from jornada.entries.content import (
+    Attachment,
     AttachmentList,
     EntryContent,
     EntryDetails,
@@ -87,6 +88,9 @@ class EntryEdits(Schema):
     tags: FieldEdit[TagList] | None = None
     attachments: FieldEdit[AttachmentList] | None = None
 
+    def list_attachments(self) -> list[Attachment]:
+        return self.attachments.new_value if self.attachments else []
+
 
 class NewEntry(Schema):
     logbook_id: UUID
@@ -99,42 +103,56 @@ class ConflictResolution(Schema):
     edits: EntryEdits
 
 
-class CreateEntry(BaseChange):
+class BaseEntryChange(BaseChange):
     entity_type: Literal["entry"]
+
+    def list_attachments(self) -> list[Attachment]:
+        """Return the attachments that the change saves."""
+        return []
+
+
+class CreateEntry(BaseEntryChange):
     operation: Literal["create_entry"]
     fields: NewEntry
 
+    def list_attachments(self) -> list[Attachment]:
+        return self.fields.content.attachments
 
-class UpdateEntry(BaseChange):
-    entity_type: Literal["entry"]
+
+class UpdateEntry(BaseEntryChange):
     operation: Literal["update_entry"]
     fields: EntryEdits
 
+    def list_attachments(self) -> list[Attachment]:
+        return self.fields.list_attachments()
 
-class RestoreEntry(BaseChange):
+
+class RestoreEntry(BaseEntryChange):
     """Brings back an earlier version's values, and the entry itself if it is deleted."""
 
-    entity_type: Literal["entry"]
     operation: Literal["restore_entry"]
     fields: EntryEdits
 
+    def list_attachments(self) -> list[Attachment]:
+        return self.fields.list_attachments()
 
-class ResolveConflicts(BaseChange):
-    entity_type: Literal["entry"]
+
+class ResolveConflicts(BaseEntryChange):
     operation: Literal["resolve_conflicts"]
     fields: ConflictResolution
 
+    def list_attachments(self) -> list[Attachment]:
+        return self.fields.edits.list_attachments()
 
-class DeleteEntry(BaseChange):
-    entity_type: Literal["entry"]
+
+class DeleteEntry(BaseEntryChange):
     operation: Literal["delete_entry"]
     fields: NoFields
 
 
-class UndeleteEntry(BaseChange):
+class UndeleteEntry(BaseEntryChange):
     """An admin's restore of a deleted entry, or the deleter's immediate undo."""
 
-    entity_type: Literal["entry"]
     operation: Literal["undelete_entry"]
     fields: NoFields
 

@@ -1,3 +1,4 @@
+from jornada.logbooks.changes import apply_logbook_change
 from jornada.logbooks.models import Logbook
 from jornada.logbooks.schemas import LogbookRecord
 from jornada.sync.definitions import EntityDefinition
@@ -7,4 +8,5 @@ LOGBOOK_ENTITY = EntityDefinition(
     model=Logbook,
     record_schema=LogbookRecord,
     filter_readable=lambda access: access.filter_logbooks(Logbook.id),
+    apply_change=apply_logbook_change,
 )

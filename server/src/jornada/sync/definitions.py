@@ -26,6 +26,8 @@ class EntityDefinition:
     apply_change: Callable[[WriteContext, Any], None] | None = None
     # The records that a change needs. While one of them is held in the batch, the change is held.
     get_parent_ids: Callable[[Any], list[UUID]] = lambda change: []
+    # SQL expressions that a member receives in place of the columns that they are keyed by.
+    get_column_overrides: Callable[[Access], dict[str, ColumnElement[Any]]] = lambda access: {}
 
 
 def add_tombstone(

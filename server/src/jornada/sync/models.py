@@ -30,7 +30,7 @@ class Tombstone(SyncedRow):
     __tablename__ = "tombstones"
 
     entity_type: Mapped[str]
-    entity_id: Mapped[UUID]
+    entity_id: Mapped[UUID] = mapped_column(index=True)
     # Where set, only callers who may read this logbook receive the tombstone.
     logbook_id: Mapped[UUID | None]
     # Where set, only this user receives the tombstone.

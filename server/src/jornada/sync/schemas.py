@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, SkipValidation
 
 from jornada.activity.schemas import ActivityRecord, NotificationChange, NotificationRecord
 from jornada.comments.schemas import CommentChange, CommentRecord
@@ -58,7 +58,8 @@ ChangedRecord = (
 
 class PushRequest(Schema):
     workspace_id: UUID
-    changes: list[Change] = Field(max_length=MAX_PUSH_CHANGE_COUNT)
+    # `parse_change` validates each one, so that an invalid change fails alone.
+    changes: list[SkipValidation[Change]] = Field(max_length=MAX_PUSH_CHANGE_COUNT)
 
 
 class ChangeResult(Schema):

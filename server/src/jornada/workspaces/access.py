@@ -1,9 +1,9 @@
 """The membership that scopes every read and write of a workspace."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, select, true
 from sqlalchemy.orm import Session
 
 from jornada.errors import ApiError, ErrorCode
@@ -19,7 +19,7 @@ class Access:
     user_id: UUID
     role: Role
     # A collaborator's logbooks. None grants every logbook.
-    logbook_ids: list[UUID] | None
+    logbook_ids: list[UUID] | None = field(hash=False)
     access_version: int
 
     def has_permission(self, permission: Permission) -> bool:
@@ -61,12 +61,12 @@ class WriteContext:
 SELECT_ACTIVE_ACCESS = select(
     Member.workspace_id, Member.id, Member.role, Member.logbook_ids, Member.access_version
 ).where(Member.status == "active")
+SELECT_TEAM_ACCESS = SELECT_ACTIVE_ACCESS.where(Member.workspace_id == bindparam("workspace_id"))
+SELECT_MEMBER_ACCESS = SELECT_TEAM_ACCESS.where(Member.id == bindparam("user_id"))
 
 
 def load_access(session: Session, workspace_id: UUID, user_id: UUID) -> Access:
-    row = session.execute(
-        SELECT_ACTIVE_ACCESS.where(Member.workspace_id == workspace_id, Member.id == user_id)
-    ).first()
+    row = session.execute(SELECT_MEMBER_ACCESS, {"workspace_id": workspace_id, "user_id": user_id}).first()
     if row is None:
         raise ApiError(ErrorCode.NOT_A_MEMBER, f"The caller is not a member of workspace {workspace_id}.")
     return Access(*row)
@@ -74,7 +74,7 @@ def load_access(session: Session, workspace_id: UUID, user_id: UUID) -> Access:
 
 def load_team_access(session: Session, workspace_id: UUID) -> list[Access]:
     """Return the access of every active member of `workspace_id`."""
-    rows = session.execute(SELECT_ACTIVE_ACCESS.where(Member.workspace_id == workspace_id))
+    rows = session.execute(SELECT_TEAM_ACCESS, {"workspace_id": workspace_id})
     return [Access(*row) for row in rows]
 
 

@@ -474,6 +474,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_tombstones")),
     )
+    op.create_index(op.f("ix_tombstones_entity_id"), "tombstones", ["entity_id"], unique=False)
     op.create_index(
         op.f("ix_tombstones_workspace_id_changed_at"),
         "tombstones",

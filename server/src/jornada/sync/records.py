@@ -1,0 +1,80 @@
+"""Reads server copies as JSON text that PostgreSQL builds, with no ORM objects."""
+
+from collections.abc import Collection
+from functools import cache, lru_cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Executable,
+    Float,
+    Label,
+    Numeric,
+    Select,
+    Subquery,
+    Text,
+    func,
+    literal_column,
+    select,
+)
+from sqlalchemy.orm import Session
+
+from jornada.database import SyncedRow
+from jornada.schema_types import Schema
+from jornada.sync.bulk import match_ids
+from jornada.sync.definitions import EntityDefinition
+from jornada.sync.registry import ENTITY_DEFINITIONS
+from jornada.sync.schemas import EntityType
+from jornada.workspaces.access import Access
+
+# Building a statement costs more than running it, so each member's statements are cached.
+STATEMENT_CACHE_SIZE = 1024
+UTC_ZONE = literal_column("'UTC'", Text)
+INSTANT_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
+
+
+def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Return `column` in the spelling of the wire schemas."""
+    if isinstance(column.type, DateTime):
+        return func.to_char(func.timezone(UTC_ZONE, column), INSTANT_FORMAT)
+    if isinstance(column.type, Numeric) and not isinstance(column.type, Float):
+        return column.cast(Text)
+    return column
+
+
+@cache
+def list_fields(model: type[SyncedRow], schema: type[Schema]) -> list[Label[Any]]:
+    return [format_column(getattr(model, name)).label(name) for name in schema.model_fields]
+
+
+def select_readable_records(access: Access, definition: EntityDefinition) -> Select[Any]:
+    overrides = definition.get_column_overrides(access)
+    fields = [
+        overrides[field.name].label(field.name) if field.name in overrides else field
+        for field in list_fields(definition.model, definition.record_schema)
+    ]
+    return select(*fields).where(definition.filter_readable(access))
+
+
+def format_record(fields: Subquery) -> ColumnElement[str]:
+    return func.row_to_json(fields.table_valued()).cast(Text)
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def build_records_query(access: Access, entity_type: EntityType) -> Executable:
+    definition = ENTITY_DEFINITIONS[entity_type]
+    fields = select_readable_records(access, definition).where(match_ids(definition.model)).subquery()
+    return select(fields.c.id, format_record(fields))
+
+
+def load_records(
+    session: Session, access: Access, entity_type: EntityType, record_ids: Collection[UUID]
+) -> dict[UUID, str]:
+    """Return the JSON of each of `record_ids` that exists and that the caller may read."""
+    rows = session.execute(
+        build_records_query(access, entity_type),
+        {"workspace_id": access.workspace_id, "ids": list(record_ids)},
+    )
+    return {record_id: record for record_id, record in rows}
