@@ -14,7 +14,7 @@ REQUEST_TEXTS = {
     "es": {
         "subject": "{requester} te pide que firmes «{title}»",
         "heading": "Tienes una firma pendiente",
-        "body": "{requester} te pide que revises y firmes «{title}». También puedes rechazarlo con un motivo.",
+        "body": "{requester} te pide que revises y firmes «{title}», o que indiques por qué no.",
         "action": "Revisar y firmar",
         "untitled": "Registro {number}",
     },
