@@ -77,6 +77,7 @@ export default defineConfig(
     '**/output',
     '**/.expo',
     'public/vendor',
+    'dev/public',
     'src/api/schema.d.ts',
   ]),
   js.configs.recommended,

@@ -9,6 +9,7 @@ import { membersRoutes, type MembersParams } from '../screens/members/routes';
 import { reportsRoutes, type ReportsParams } from '../screens/reports/routes';
 import { settingsRoutes, type SettingsParams } from '../screens/settings/routes';
 import { signaturesRoutes, type SignaturesParams } from '../screens/signatures/routes';
+import { supportRoutes, type SupportParams } from '../screens/support/routes';
 import { syncRoutes, type SyncParams } from '../screens/sync/routes';
 import { tasksRoutes, type TasksParams } from '../screens/tasks/routes';
 import { transferRoutes, type TransferParams } from '../screens/transfer/routes';
@@ -33,6 +34,7 @@ export type RootParams = {
   ReportsParams &
   SettingsParams &
   SignaturesParams &
+  SupportParams &
   SyncParams &
   TasksParams &
   TransferParams;
@@ -55,6 +57,7 @@ export const WORKSPACE_ROUTES = {
   ...reportsRoutes,
   ...settingsRoutes,
   ...signaturesRoutes,
+  ...supportRoutes,
   ...syncRoutes,
   ...tasksRoutes,
   ...transferRoutes,

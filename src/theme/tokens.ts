@@ -17,7 +17,7 @@ export const sizes = {
   contentWidth: 720,
 } as const;
 
-const fontFamily = Platform.select({ web: 'Inter, system-ui, sans-serif' });
+const fontFamily = Platform.select({ web: '"Inter Variable", system-ui, sans-serif' });
 
 export const typography = {
   display: { fontFamily, fontSize: 32, lineHeight: 38, fontWeight: '700', letterSpacing: -0.7 },

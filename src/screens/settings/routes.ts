@@ -1,7 +1,7 @@
 import type { RouteTable } from '../../navigation/RouteTable';
 
 export type SettingsParams = {
-  SupportChat: undefined;
+  Profile: undefined;
 };
 
 export const settingsRoutes = {} as RouteTable<SettingsParams>;

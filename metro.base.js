@@ -1,0 +1,15 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** Returns Metro's configuration for the release project (this directory) or for `dev/`. */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  config.resolver.blockList = [
+    ...config.resolver.blockList,
+    /[\\/](\.venv|\.mypy_cache|bench[\\/]node_modules)[\\/]/,
+    new RegExp(`^${__dirname}/output/`),
+  ];
+  return config;
+}
+
+module.exports = { createMetroConfig };

@@ -1,0 +1,9 @@
+import type { RouteTable } from '../../navigation/RouteTable';
+
+export type SupportParams = {
+  SupportChat: undefined;
+  BookTraining: undefined;
+  SupportInbox: undefined;
+};
+
+export const supportRoutes = {} as RouteTable<SupportParams>;
