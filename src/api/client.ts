@@ -28,6 +28,7 @@ interface RequestOptions {
   query?: object;
   body?: unknown;
   signal?: AbortSignal;
+  timeout?: number;
 }
 
 /** Supplies the access token of one account. */
@@ -79,9 +80,11 @@ export class ApiClient {
   async request<M extends Method, Path extends PathFor<M>>(
     method: M,
     template: Path,
-    options: ParametersOf<paths[Path][M]> & BodyOf<paths[Path][M]> & { signal?: AbortSignal },
+    options: ParametersOf<paths[Path][M]> &
+      BodyOf<paths[Path][M]> &
+      Pick<RequestOptions, 'signal' | 'timeout'>,
   ): Promise<ResultOf<paths[Path][M]>> {
-    const { path = {}, query, body, signal } = options as RequestOptions;
+    const { path = {}, query, body, signal, timeout } = options as RequestOptions;
     const url = template.replace(/\{(\w+)\}/g, (_, name: string) =>
       encodeURIComponent(path[name] ?? ''),
     );
@@ -91,6 +94,7 @@ export class ApiClient {
       params: query,
       data: body,
       signal,
+      timeout,
     });
     if (response.status !== 204 && typeof response.data !== 'object') {
       throw new AppError('network_unreachable', `The response to ${url} is not JSON.`);

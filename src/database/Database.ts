@@ -18,6 +18,33 @@ export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][
   );
 }
 
+/** Splits a statement whose last parameters are `ids`. `createSql` receives their placeholders. */
+function splitByIds(
+  createSql: (placeholders: string) => string,
+  parameters: SqlValue[],
+  ids: SqlValue[],
+): SqlStatement[] {
+  return splitIntoChunks(ids, MAX_PARAMETER_COUNT - parameters.length).map(chunk => ({
+    sql: createSql(createPlaceholders(chunk.length)),
+    parameters: [...parameters, ...chunk],
+  }));
+}
+
+/** Runs a query whose last parameters are `ids`, however many there are. */
+export async function queryByIds<Row>(
+  reader: SqlReader,
+  createSql: (placeholders: string) => string,
+  parameters: SqlValue[],
+  ids: string[],
+): Promise<Row[]> {
+  const chunks = await Promise.all(
+    splitByIds(createSql, parameters, ids).map(chunk =>
+      reader.query<Row>(chunk.sql, chunk.parameters),
+    ),
+  );
+  return chunks.flat();
+}
+
 /** Collects writes, which commit together at the end. `query` does not see them yet. */
 export class Transaction {
   readonly statements: SqlStatement[] = [];
@@ -33,6 +60,23 @@ export class Transaction {
   execute(table: string, sql: string, parameters: SqlValue[] = []): void {
     this.statements.push({ sql, parameters });
     this.changedTables.add(table);
+  }
+
+  /** Adds a statement whose last parameters are `ids`, however many there are. */
+  executeByIds(
+    table: string,
+    createSql: (placeholders: string) => string,
+    parameters: SqlValue[],
+    ids: SqlValue[],
+  ): void {
+    for (const chunk of splitByIds(createSql, parameters, ids)) {
+      this.execute(table, chunk.sql, chunk.parameters);
+    }
+  }
+
+  /** Adds `topic` to the names that listeners receive after the commit. */
+  notify(topic: string): void {
+    this.changedTables.add(topic);
   }
 
   /** Inserts or replaces `rows`, which must all have the same columns in the same order. */

@@ -71,3 +71,38 @@ export async function listVersions(reader: SqlReader, entryId: string): Promise<
   );
   return rows.map(row => JSON.parse(row.data) as EntryVersion);
 }
+
+/** Stores the version that the server made of `change`, unless the device predicted its number. */
+export function correctLocalVersion(
+  transaction: Transaction,
+  workspaceId: string,
+  change: ChangeOf<'entry'>,
+  serverCopy: Entry,
+): void {
+  if (
+    serverCopy.version_id === change.change_id &&
+    serverCopy.version !== change.base_version + 1
+  ) {
+    storeVersions(transaction, workspaceId, [
+      toVersion(serverCopy, ACTIONS_BY_OPERATION[change.operation]),
+    ]);
+  }
+}
+
+export function deleteVersions(transaction: Transaction, versionIds: string[]): void {
+  transaction.executeByIds(
+    'entry_versions',
+    ids => `DELETE FROM entry_versions WHERE id IN (${ids})`,
+    [],
+    versionIds,
+  );
+}
+
+export function deleteVersionsOfEntries(transaction: Transaction, entryIds: string[]): void {
+  transaction.executeByIds(
+    'entry_versions',
+    ids => `DELETE FROM entry_versions WHERE entry_id IN (${ids})`,
+    [],
+    entryIds,
+  );
+}

@@ -1,8 +1,11 @@
+import { DeviceMediaLibrary } from './DeviceMediaLibrary';
+import { DeviceSyncEngine } from './DeviceSyncEngine';
 import type { MediaLibrary, SyncDependencies, SyncEngine } from './types';
 
-export function createSync(_dependencies: SyncDependencies): {
+export function createSync(dependencies: SyncDependencies): {
   sync: SyncEngine;
   media: MediaLibrary;
 } {
-  throw new Error('createSync is not implemented.');
+  const media = new DeviceMediaLibrary(dependencies);
+  return { sync: new DeviceSyncEngine(dependencies, media), media };
 }

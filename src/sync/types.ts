@@ -3,7 +3,9 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import type { MediaReference, Workspace } from '../api/types';
 import type { Database } from '../database/Database';
+import type { AppError } from '../domain/errors';
 import type { FileStore, NetworkMonitor, PickedFile } from '../platform/types';
+import type { MediaVariant } from '../repositories/localFileRepository';
 
 export interface SyncDependencies {
   userId: string;
@@ -13,6 +15,8 @@ export interface SyncDependencies {
   network: NetworkMonitor;
   computeSha256(bytes: Uint8Array): Promise<string>;
   uploadsOnWifiOnly(): boolean;
+  /** Defaults to the global class, which Node 20 lacks. */
+  WebSocket?: typeof WebSocket;
 }
 
 export interface SyncStatus {
@@ -20,6 +24,12 @@ export interface SyncStatus {
   isOnline: boolean;
   isSyncing: boolean;
   lastSyncedAt: string | null;
+  /** Why the last sync failed, or null if it succeeded. */
+  error: unknown;
+  /** The latest plan limit that held a change or an upload. */
+  limitError: AppError | null;
+  /** True while files wait because the network is metered and uploads need Wi-Fi. */
+  isWaitingForWifi: boolean;
   /** Set during a workspace's first download. */
   firstDownload: { workspaceId: string; entryCount: number; totalEntryCount: number } | null;
 }
@@ -44,7 +54,7 @@ export interface SyncEngine {
   start(): void;
   /** Resolves when no sync uses the database any more. */
   stop(): Promise<void>;
-  /** Refreshes the workspace list, pushes, pulls and uploads. Being offline does not reject. */
+  /** Refreshes the workspace list, pushes, pulls and uploads. A failure goes to `status`. */
   syncNow(): Promise<void>;
   /** Stores a workspace that an API call returned, and queues its logo if this device holds it. */
   addWorkspace(workspace: Workspace): Promise<void>;
@@ -53,7 +63,7 @@ export interface SyncEngine {
   subscribeToEvents(listener: (event: RealtimeEvent) => void): () => void;
 }
 
-export type MediaVariant = 'original' | 'thumbnail';
+export type { MediaVariant };
 
 /** The user's media files on this device. */
 export interface MediaLibrary {
@@ -69,7 +79,7 @@ export interface MediaLibrary {
     logbookId: string,
     onProgress: (fraction: number) => void,
   ): Promise<void>;
-  /** `evictableBytes` counts the files that the server has confirmed. */
+  /** `evictableBytes` counts the originals that the server has confirmed. */
   getStorageUsage(): Promise<{ totalBytes: number; evictableBytes: number }>;
   evictConfirmedFiles(): Promise<void>;
 }

@@ -27,3 +27,10 @@ export const RECORD_DEFINITIONS: { [Type in EntityType]: RecordDefinition<Type> 
   notification: notificationDefinition,
   report_template: reportTemplateDefinition,
 };
+
+export const ENTITY_TYPES = Object.keys(RECORD_DEFINITIONS) as EntityType[];
+
+/** Returns a definition for code that handles every entity type alike. */
+export function getDefinition(entityType: EntityType): RecordDefinition<EntityType> {
+  return RECORD_DEFINITIONS[entityType] as RecordDefinition<EntityType>;
+}

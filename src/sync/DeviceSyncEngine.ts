@@ -1,0 +1,229 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Workspace } from '../api/types';
+import { hasErrorCode } from '../domain/errors';
+import type { NetworkState } from '../platform/types';
+import { hasOutboxItemsOrUploads, UNSENT_WORK_TOPIC } from '../repositories/outboxRepository';
+import { deleteUpload, listUploadsOfRecord, queueUpload } from '../repositories/uploadRepository';
+import { storeWorkspace } from '../repositories/workspaceRepository';
+import { CoalescingTask } from './CoalescingTask';
+import type { SyncContext } from './context';
+import type { DeviceMediaLibrary } from './DeviceMediaLibrary';
+import { RealtimeConnection } from './RealtimeConnection';
+import { syncRecords, type PullScope } from './syncRecords';
+import { getRetryDelay } from './timing';
+import type { RealtimeEvent, SyncDependencies, SyncEngine, SyncStatus } from './types';
+import { uploadReadyFiles } from './uploaders/uploadQueue';
+
+// Covers a WebSocket that a proxy blocks or that has died without closing.
+const POLL_INTERVAL_MS = 60_000;
+
+type Phase = 'records' | 'uploads';
+
+/** Decides when to sync. Records, uploads and previews each run one at a time, and never wait for each other. */
+export class DeviceSyncEngine implements SyncEngine {
+  readonly status = createStore<SyncStatus>(() => ({
+    isOnline: true,
+    isSyncing: false,
+    lastSyncedAt: null,
+    error: null,
+    limitError: null,
+    isWaitingForWifi: false,
+    firstDownload: null,
+  }));
+
+  private readonly recordTask = new CoalescingTask(() => this.runRecordPhase());
+  private readonly uploadTask = new CoalescingTask(() => this.runUploadPhase());
+  private readonly previewTask = new CoalescingTask(() => this.cachePreviews());
+  private readonly eventListeners = new Set<(event: RealtimeEvent) => void>();
+  private readonly realtime: RealtimeConnection;
+  private readonly errors: Record<Phase, unknown> = { records: null, uploads: null };
+  private abortController = new AbortController();
+  private unsubscribers: (() => void)[] = [];
+  private syncTimer: ReturnType<typeof setTimeout> | undefined;
+  private pullScope: PullScope = new Set();
+  private failureCount = 0;
+  private isStarted = false;
+  private isConnected = true;
+  private mayLackPreviews = true;
+
+  constructor(
+    private readonly dependencies: SyncDependencies,
+    private readonly media: DeviceMediaLibrary,
+  ) {
+    this.realtime = new RealtimeConnection(dependencies, {
+      onReady: () => this.requestSync('all'),
+      onEvent: event => this.handleEvent(event),
+    });
+  }
+
+  start(): void {
+    if (this.isStarted) {
+      return;
+    }
+    const { database, network } = this.dependencies;
+    this.isStarted = true;
+    this.abortController = new AbortController();
+    this.unsubscribers = [
+      database.subscribe(topics => this.handleCommit(topics)),
+      network.subscribe(state => this.handleNetworkState(state)),
+    ];
+  }
+
+  async stop(): Promise<void> {
+    this.isStarted = false;
+    this.unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
+    this.realtime.close();
+    this.abortController.abort();
+    clearTimeout(this.syncTimer);
+    await Promise.all(
+      [this.recordTask, this.uploadTask, this.previewTask].map(task => task.waitUntilIdle()),
+    );
+  }
+
+  async syncNow(): Promise<void> {
+    this.pullScope = 'all';
+    await this.runSync();
+  }
+
+  async addWorkspace(workspace: Workspace): Promise<void> {
+    const { id, logo } = workspace;
+    await this.dependencies.database.write(async transaction => {
+      storeWorkspace(transaction, workspace);
+      (await listUploadsOfRecord(transaction, id))
+        .filter(upload => upload.mediaId !== logo?.id)
+        .forEach(replacedLogo => deleteUpload(transaction, replacedLogo.mediaId));
+      if (logo) {
+        queueUpload(
+          transaction,
+          { workspaceId: id, entityType: 'workspace', entityId: id },
+          null,
+          logo,
+        );
+      }
+    });
+    this.requestSync([id]);
+  }
+
+  hasUnsyncedWork(): Promise<boolean> {
+    return hasOutboxItemsOrUploads(this.dependencies.database);
+  }
+
+  subscribeToEvents(listener: (event: RealtimeEvent) => void): () => void {
+    this.eventListeners.add(listener);
+    return () => this.eventListeners.delete(listener);
+  }
+
+  private handleCommit(topics: ReadonlySet<string>): void {
+    this.mayLackPreviews ||= topics.has('media');
+    if (topics.has(UNSENT_WORK_TOPIC)) {
+      this.requestSync([]);
+    }
+  }
+
+  private handleNetworkState({ isConnected }: NetworkState): void {
+    this.isConnected = isConnected;
+    if (isConnected) {
+      this.failureCount = 0;
+      this.realtime.open();
+      this.requestSync('all');
+    } else {
+      this.realtime.close();
+      this.status.setState({ isOnline: false });
+    }
+  }
+
+  private handleEvent(event: RealtimeEvent): void {
+    if (event.name === 'access.changed') {
+      this.requestSync('all');
+    } else if (event.workspace_id) {
+      this.requestSync([event.workspace_id]);
+    }
+    this.eventListeners.forEach(listener => listener(event));
+  }
+
+  private extendPullScope(workspaceIds: string[] | 'all'): void {
+    this.pullScope =
+      workspaceIds === 'all' || this.pullScope === 'all'
+        ? 'all'
+        : new Set([...this.pullScope, ...workspaceIds]);
+  }
+
+  private requestSync(workspaceIds: string[] | 'all'): void {
+    this.extendPullScope(workspaceIds);
+    if (this.isStarted && this.isConnected) {
+      void this.runSync();
+    }
+  }
+
+  private async runSync(): Promise<void> {
+    await this.recordTask.run();
+    if (!hasErrorCode(this.errors.records, 'network_unreachable')) {
+      await this.uploadTask.run();
+    }
+    // A completed upload changes its media record on the server.
+    if (!this.errors.records && (this.pullScope === 'all' || this.pullScope.size > 0)) {
+      await this.recordTask.run();
+    }
+    if (this.isStarted) {
+      this.scheduleNextSync();
+      void this.previewTask.run();
+    }
+  }
+
+  private scheduleNextSync(): void {
+    this.failureCount = this.status.getState().error ? this.failureCount + 1 : 0;
+    clearTimeout(this.syncTimer);
+    this.syncTimer = setTimeout(
+      () => this.requestSync('all'),
+      this.failureCount > 0 ? getRetryDelay(this.failureCount) : POLL_INTERVAL_MS,
+    );
+  }
+
+  private async runPhase(
+    phase: Phase,
+    work: (context: SyncContext) => Promise<void>,
+  ): Promise<void> {
+    const { signal } = this.abortController;
+    if (signal.aborted) {
+      return;
+    }
+    try {
+      await work({ ...this.dependencies, status: this.status, signal });
+      this.errors[phase] = null;
+    } catch (error) {
+      this.errors[phase] = signal.aborted ? null : error;
+    }
+    this.status.setState({ error: this.errors.records ?? this.errors.uploads });
+  }
+
+  private async runRecordPhase(): Promise<void> {
+    // After a failure, any workspace may have changes that were not pulled.
+    const scope = this.errors.records ? 'all' : this.pullScope;
+    this.pullScope = new Set();
+    this.status.setState({ isSyncing: true });
+    await this.runPhase('records', async context => {
+      await syncRecords(context, scope);
+      this.status.setState({ lastSyncedAt: new Date().toISOString() });
+    });
+    const isOnline = this.isConnected && !hasErrorCode(this.errors.records, 'network_unreachable');
+    this.status.setState({ isSyncing: false, isOnline });
+  }
+
+  private runUploadPhase(): Promise<void> {
+    return this.runPhase('uploads', context =>
+      uploadReadyFiles(context, upload => this.extendPullScope([upload.workspaceId])),
+    );
+  }
+
+  private async cachePreviews(): Promise<void> {
+    if (!this.mayLackPreviews || !this.isStarted || this.errors.records) {
+      return;
+    }
+    this.mayLackPreviews = false;
+    // Previews are a cache, so a failure only leaves them for the next sync.
+    await this.media.cachePreviews(this.abortController.signal).catch(() => {
+      this.mayLackPreviews = true;
+    });
+  }
+}
