@@ -128,6 +128,8 @@ export interface Platform {
   loadSkia(): Promise<void>;
   /** Opens the app's permission settings. Null in a browser, which has no such link. */
   openSettings: (() => Promise<void>) | null;
+  /** Wraps the whole app, inside its theme. */
+  Shell?: ComponentType<{ children: ReactNode }>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   FileDropTarget: ComponentType<FileDropTargetProps>;
 }

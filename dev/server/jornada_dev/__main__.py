@@ -7,8 +7,10 @@ from redis import Redis, RedisError
 from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
+from jornada.runtime import Runtime
 from jornada_dev.databases import drop_database, prepare_database
-from jornada_dev.environment import create_settings, get_data_directory
+from jornada_dev.demo.workspace import create_demo_workspace
+from jornada_dev.environment import create_services, create_settings, get_data_directory
 
 cli = typer.Typer()
 
@@ -28,6 +30,13 @@ def prepare_environment() -> None:
             f"PostgreSQL does not answer at {make_url(settings.database_url)} ({cause}). "
             "Start it, or set DATABASE_URL."
         ) from error
+
+
+@cli.command("seed")
+def seed_demo() -> None:
+    """Create the demo workspace if it is absent."""
+    settings = create_settings()
+    create_demo_workspace(Runtime(settings, create_services(settings, get_data_directory())))
 
 
 @cli.command("remove")

@@ -41,6 +41,10 @@ export const en = {
     message: 'What you entered here has not been saved.',
     keepEditing: 'Keep editing',
   },
+  crashed: {
+    title: 'This screen ran into a problem',
+    message: 'Everything you saved is safe on this device.',
+  },
   notFound: {
     title: 'This isn’t here',
     message: 'It may have been deleted, or it hasn’t reached this device yet.',
@@ -93,6 +97,10 @@ export const es: typeof en = {
     title: '¿Descartar los cambios?',
     message: 'Lo que has escrito aquí no se ha guardado.',
     keepEditing: 'Seguir editando',
+  },
+  crashed: {
+    title: 'Esta pantalla ha tenido un problema',
+    message: 'Todo lo que guardaste sigue a salvo en este dispositivo.',
   },
   notFound: {
     title: 'Esto no está aquí',

@@ -1,3 +1,51 @@
-export const en = { switchFrom: '{{name}}: switch workspace' };
+export const en = {
+  title: 'Workspaces',
+  yours: 'Your workspaces',
+  current: 'Open now',
+  switchFrom: '{{name}}: switch workspace',
+  offline: 'You’re offline. These are the workspaces on this device.',
+  empty: {
+    title: 'A place for your work',
+    message:
+      'A workspace holds your logbooks, alone or with a team. Create one, or accept an invitation here.',
+  },
+  new: 'New workspace',
+  create: 'Create workspace',
+  createOffline: 'Creating a workspace needs a connection.',
+  name: 'Workspace name',
+  namePlaceholder: 'Your company, farm or own name',
+  nameRequired: 'Give the workspace a name.',
+  logo: 'Logo',
+  logoHint: 'Optional. It appears on your reports.',
+  chooseLogo: 'Choose logo',
+  changeLogo: 'Change logo',
+  currency: 'Currency',
+  currencyHint: 'The default for costs and income. Each entry can use another.',
+  timeZone: 'Time zone',
+};
 
-export const es: typeof en = { switchFrom: '{{name}}: cambiar de espacio' };
+export const es: typeof en = {
+  title: 'Espacios',
+  yours: 'Tus espacios',
+  current: 'Abierto ahora',
+  switchFrom: '{{name}}: cambiar de espacio',
+  offline: 'Sin conexión. Estos son los espacios de este dispositivo.',
+  empty: {
+    title: 'Un lugar para tu trabajo',
+    message:
+      'Un espacio reúne tus bitácoras, a solas o en equipo. Crea uno o acepta aquí una invitación.',
+  },
+  new: 'Nuevo espacio',
+  create: 'Crear espacio',
+  createOffline: 'Para crear un espacio necesitas conexión.',
+  name: 'Nombre del espacio',
+  namePlaceholder: 'Tu empresa, tu finca o tu nombre',
+  nameRequired: 'Ponle un nombre al espacio.',
+  logo: 'Logotipo',
+  logoHint: 'Opcional. Aparece en tus informes.',
+  chooseLogo: 'Elegir logotipo',
+  changeLogo: 'Cambiar logotipo',
+  currency: 'Moneda',
+  currencyHint: 'La habitual para gastos e ingresos. Cada registro puede usar otra.',
+  timeZone: 'Zona horaria',
+};

@@ -1,0 +1,49 @@
+import type { DocumentAdapter, PickedFile } from '../types';
+import { INERT_MIME } from './fileStore';
+
+const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+
+export function toPickedFile(file: File): PickedFile {
+  return {
+    uri: URL.createObjectURL(file),
+    name: file.name,
+    mime: file.type || INERT_MIME,
+    bytes: file.size,
+  };
+}
+
+export function chooseFiles(
+  options: Partial<Pick<HTMLInputElement, 'accept' | 'multiple' | 'capture'>>,
+): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    hidden: true,
+    ...options,
+  });
+  // Safari sends no event from an input that is outside the document.
+  document.body.append(input);
+  return new Promise(resolve => {
+    function finishChoice() {
+      resolve(Array.from(input.files ?? [], toPickedFile));
+      input.remove();
+    }
+    input.addEventListener('change', finishChoice);
+    input.addEventListener('cancel', finishChoice);
+    input.click();
+  });
+}
+
+export const documentAdapter: DocumentAdapter = {
+  pickFiles: ({ allowsMultiple }) => chooseFiles({ multiple: allowsMultiple }),
+  async shareFile({ name, bytes }) {
+    const href = URL.createObjectURL(
+      new Blob([bytes as Uint8Array<ArrayBuffer>], { type: INERT_MIME }),
+    );
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
+  },
+  async shareText(text) {
+    await navigator.clipboard.writeText(text);
+    return 'copied';
+  },
+};
