@@ -4,6 +4,7 @@ import * as auth from './locales/auth';
 import * as billing from './locales/billing';
 import * as comments from './locales/comments';
 import * as common from './locales/common';
+import * as device from './locales/device';
 import * as entries from './locales/entries';
 import * as errors from './locales/errors';
 import * as exports from './locales/exports';
@@ -31,6 +32,7 @@ const AREAS = {
   billing,
   comments,
   common,
+  device,
   entries,
   errors,
   exports,

@@ -2,16 +2,27 @@ import Sqlite from 'better-sqlite3';
 
 import { Database } from '../../src/database/Database';
 import { migrateDatabase } from '../../src/database/migrations';
+import { bindLikeAndroid, requireOldestSyntax } from './oldestSqlite';
 
-/** A `SqlConnection` on real SQLite, for Node. */
+/** A `SqlConnection` on real SQLite, for Node. It refuses and binds as the oldest Android does. */
 export function openSqliteConnection(path = ':memory:') {
   const sqlite = new Sqlite(path);
   sqlite.pragma('journal_mode = WAL');
+  const checkedSql = new Set();
+
+  function prepareStatement(sql, parameters) {
+    if (!checkedSql.has(sql)) {
+      requireOldestSyntax(sql);
+      checkedSql.add(sql);
+    }
+    return sqlite.prepare(sql).bind(bindLikeAndroid(sql, parameters));
+  }
+
   const executeBatch = sqlite.transaction(statements => {
-    statements.forEach(({ sql, parameters }) => sqlite.prepare(sql).run(parameters));
+    statements.forEach(({ sql, parameters }) => prepareStatement(sql, parameters).run());
   });
   return {
-    query: async (sql, parameters = []) => sqlite.prepare(sql).all(parameters),
+    query: async (sql, parameters = []) => prepareStatement(sql, parameters).all(),
     executeBatch: async statements => executeBatch(statements),
     close: async () => void sqlite.close(),
   };
