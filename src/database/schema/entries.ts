@@ -17,9 +17,31 @@ export const ENTRY_SCHEMA = [
     'amount_cents INTEGER',
     'amount_direction TEXT',
     'currency TEXT',
-    'supplier_key TEXT NOT NULL',
+    'supplier_key TEXT',
+    // The normalised name of the item or of the person.
+    'subject_key TEXT',
+    'unit_key TEXT',
+    'signed_quantity TEXT',
     'search_text TEXT NOT NULL',
   ]),
-  'CREATE INDEX entries_by_logbook ON entries (logbook_id, is_deleted, local_timestamp, id)',
+  // It also covers the entry count and the last activity, so that neither reads a table row.
+  `CREATE INDEX entries_by_logbook
+    ON entries (logbook_id, workspace_id, is_deleted, local_timestamp, id, edited_at)`,
+  `CREATE INDEX entries_by_currency
+    ON entries (logbook_id, workspace_id, is_deleted, currency, amount_direction, amount_cents)
+    WHERE currency IS NOT NULL`,
+  `CREATE INDEX entries_by_supplier
+    ON entries (supplier_key, workspace_id, is_deleted, local_timestamp)
+    WHERE supplier_key IS NOT NULL`,
+  `CREATE INDEX entries_by_subject
+    ON entries (kind, subject_key, unit_key, workspace_id, logbook_id, is_deleted, local_timestamp, signed_quantity)
+    WHERE subject_key IS NOT NULL`,
   'CREATE INDEX entries_by_task ON entries (task_id) WHERE task_id IS NOT NULL',
+  "CREATE INDEX entries_unsynced ON entries (workspace_id) WHERE sync_state <> 'synced'",
+  `CREATE TABLE drafts (
+    id TEXT NOT NULL,
+    workspace_id TEXT NOT NULL,
+    data TEXT NOT NULL,
+    PRIMARY KEY (id, workspace_id)
+  )`,
 ];

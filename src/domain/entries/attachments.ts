@@ -6,3 +6,16 @@ export function listVisiblePhotos(attachments: Attachment[]): PhotoAttachment[] 
   const originalIds = new Set(photos.map(photo => photo.marked_from_id));
   return photos.filter(photo => !originalIds.has(photo.id));
 }
+
+export function replaceAttachment(attachments: Attachment[], changed: Attachment): Attachment[] {
+  return attachments.map(attachment => (attachment.id === changed.id ? changed : attachment));
+}
+
+/** Removing a marked copy also removes its original, which is shown only through the copy. */
+export function removeAttachment<Item extends Attachment>(
+  attachments: Item[],
+  removed: Attachment,
+): Item[] {
+  const originalId = removed.type === 'photo' ? removed.marked_from_id : null;
+  return attachments.filter(({ id }) => id !== removed.id && id !== originalId);
+}

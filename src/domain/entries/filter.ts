@@ -17,3 +17,10 @@ export interface EntryFilter {
   responsible_id?: string;
   is_signed?: boolean;
 }
+
+/** True if a field of `filter` other than `logbook_id` is set. */
+export function hasCriteria({ logbook_id, ...criteria }: EntryFilter): boolean {
+  return Object.values(criteria).some(value =>
+    Array.isArray(value) ? value.length > 0 : value !== undefined && value !== '',
+  );
+}

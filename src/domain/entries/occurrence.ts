@@ -16,3 +16,14 @@ export function getLocalTimestamp({ at, utc_offset_minutes }: Occurrence): strin
 export function getLocalDate(occurrence: Occurrence): string {
   return getLocalTimestamp(occurrence).slice(0, 10);
 }
+
+/** Moves `occurrence` to a wall-clock time, `YYYY-MM-DDTHH:mm`, of the zone where it was recorded. */
+export function moveOccurrence(occurrence: Occurrence, localTime: string): Occurrence {
+  const { at, utc_offset_minutes } = occurrence;
+  if (createOccurrence(new Date(at)).utc_offset_minutes === utc_offset_minutes) {
+    // The device is in that zone, so it knows the daylight-saving offset of the new date.
+    return createOccurrence(new Date(localTime));
+  }
+  const movedAt = new Date(Date.parse(`${localTime}Z`) - utc_offset_minutes * 60_000);
+  return { at: movedAt.toISOString(), utc_offset_minutes };
+}

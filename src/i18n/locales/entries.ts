@@ -1,3 +1,7 @@
-export const en = {};
+export const en = {
+  untitled: { photo: 'Photo', audio: 'Voice note', empty: 'Untitled entry' },
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  untitled: { photo: 'Foto', audio: 'Nota de voz', empty: 'Registro sin título' },
+};

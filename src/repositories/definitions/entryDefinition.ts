@@ -1,8 +1,20 @@
+import type { EntryContent } from '../../api/types';
+import type { SqlRow } from '../../database/connection';
 import { applyEntryChange, listAddedAttachments } from '../../domain/entries/changes';
 import { getLocalTimestamp } from '../../domain/entries/occurrence';
 import { listSearchableTexts } from '../../domain/entries/searchableTexts';
+import { getSignedQuantity, getStockKey } from '../../domain/entries/stock';
 import { normalizeText } from '../../domain/text';
 import type { RecordDefinition } from './RecordDefinition';
+
+function getSubjectColumns(details: EntryContent['details']): SqlRow {
+  if (details.kind === 'item_movement') {
+    const { itemKey, unitKey } = getStockKey(details);
+    return { subject_key: itemKey, unit_key: unitKey, signed_quantity: getSignedQuantity(details) };
+  }
+  const personKey = details.kind === 'person' ? normalizeText(details.person_name) : null;
+  return { subject_key: personKey, unit_key: null, signed_quantity: null };
+}
 
 export const entryDefinition: RecordDefinition<'entry'> = {
   table: 'entries',
@@ -20,7 +32,8 @@ export const entryDefinition: RecordDefinition<'entry'> = {
     amount_cents: content.money && Number(content.money.amount.replace('.', '')),
     amount_direction: content.money?.direction ?? null,
     currency: content.money?.currency ?? null,
-    supplier_key: normalizeText(content.supplier),
+    supplier_key: normalizeText(content.supplier) || null,
+    ...getSubjectColumns(content.details),
     search_text: normalizeText(listSearchableTexts(content).join(' ')),
   }),
   applyChange: applyEntryChange,
