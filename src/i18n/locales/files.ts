@@ -1,3 +1,7 @@
-export const en = {};
+export const en = { opening: 'Opening', share: 'Share {{name}}', remove: 'Remove {{name}}' };
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  opening: 'Abriendo',
+  share: 'Compartir {{name}}',
+  remove: 'Quitar {{name}}',
+};

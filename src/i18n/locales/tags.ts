@@ -1,3 +1,48 @@
-export const en = {};
+export const en = {
+  title: 'Tags',
+  findOrCreate: 'Find or create a tag',
+  create: 'Create “{{label}}”',
+  hint: 'Tags are shared by every logbook. A tag’s name can’t be changed.',
+  empty: { title: 'No tags yet', message: 'Add a tag to an entry, and it appears here.' },
+  archivedSection: 'Archived',
+  archived: 'Archived',
+  archivedHint: 'Entries keep it, but it isn’t offered for new ones.',
+  unsynced: 'You can change it once it has synced.',
+  color: 'Colour',
+  colors: {
+    blue: 'Blue',
+    teal: 'Teal',
+    violet: 'Violet',
+    amber: 'Amber',
+    pink: 'Pink',
+    green: 'Green',
+    red: 'Red',
+    slate: 'Grey',
+  },
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  title: 'Etiquetas',
+  findOrCreate: 'Busca o crea una etiqueta',
+  create: 'Crear «{{label}}»',
+  hint: 'Las etiquetas son comunes a todas las bitácoras. Su nombre no se puede cambiar.',
+  empty: {
+    title: 'Aún no hay etiquetas',
+    message: 'Añade una etiqueta a un registro y aparecerá aquí.',
+  },
+  archivedSection: 'Archivadas',
+  archived: 'Archivada',
+  archivedHint: 'Los registros la conservan, pero no se ofrece en los nuevos.',
+  unsynced: 'Podrás cambiarla cuando se sincronice.',
+  color: 'Color',
+  colors: {
+    blue: 'Azul',
+    teal: 'Turquesa',
+    violet: 'Violeta',
+    amber: 'Ámbar',
+    pink: 'Rosa',
+    green: 'Verde',
+    red: 'Rojo',
+    slate: 'Gris',
+  },
+};
