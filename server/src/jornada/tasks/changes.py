@@ -6,6 +6,7 @@ from jornada.errors import ApiError, ErrorCode
 from jornada.limits import MAX_CHECKLIST_ITEM_COUNT
 from jornada.logbooks.models import Logbook
 from jornada.schema_types import format_instant
+from jornada.sync.missing_records import build_missing_record_error
 from jornada.tasks.access import can_read_task
 from jornada.tasks.checklist import UNCHECKED, merge_checklist
 from jornada.tasks.models import Task
@@ -67,7 +68,7 @@ def resolve_assignee(context: WriteContext, assignee_id: UUID | None, logbook_id
 def create_task(context: WriteContext, change: CreateTask) -> None:
     fields = change.fields
     if context.session.get(Logbook, (context.access.workspace_id, fields.logbook_id)) is None:
-        raise ApiError(ErrorCode.PARENT_DELETED, f"Logbook {fields.logbook_id} does not exist.")
+        raise build_missing_record_error(context, fields.logbook_id)
     assignee_id = resolve_assignee(context, fields.assignee_id, fields.logbook_id)
     task = Task(
         workspace_id=context.access.workspace_id,

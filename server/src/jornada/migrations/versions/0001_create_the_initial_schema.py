@@ -343,6 +343,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "purchases",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store_purchase_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_purchases_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("store_purchase_id", name=op.f("uq_purchases_store_purchase_id")),
+    )
+    op.create_table(
         "report_templates",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
