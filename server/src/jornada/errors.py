@@ -71,6 +71,10 @@ class ErrorCode(StrEnum):
 
     # Reports
     REPORT_EMPTY = "report_empty", 422
+    REPORT_WITHOUT_PHOTOS = "report_without_photos", 422
+    REPORT_TOO_MANY_ENTRIES = "report_too_many_entries", 422
+    REPORT_TOO_MANY_PHOTOS = "report_too_many_photos", 422
+    REPORT_TEMPLATE_MISSING = "report_template_missing", 422
 
     # Imports
     IMPORT_UNREADABLE = "import_unreadable", 422

@@ -70,6 +70,12 @@ export const en: Record<ErrorCode, string> = {
 
   // Reports
   report_empty: 'No entries match. Widen the dates or filters.',
+  report_without_photos: 'These entries have no uploaded photos. Choose another format or scope.',
+  report_too_many_entries:
+    'This format holds up to {{limit, number}} entries, and {{total, number}} match. Narrow the dates or filters.',
+  report_too_many_photos:
+    'A report holds up to {{limit, number}} photos, and {{total, number}} match. Narrow the dates or filters.',
+  report_template_missing: 'This template is no longer available. Choose another one.',
 
   // Imports
   import_unreadable: 'This isn’t an Excel or CSV file that can be read.',
@@ -160,6 +166,13 @@ export const es: typeof en = {
 
   // Reports
   report_empty: 'Ningún registro coincide. Amplía las fechas o los filtros.',
+  report_without_photos:
+    'Estos registros no tienen fotos subidas. Elige otro formato u otros filtros.',
+  report_too_many_entries:
+    'Este formato admite hasta {{limit, number}} registros y coinciden {{total, number}}. Acota las fechas o los filtros.',
+  report_too_many_photos:
+    'Un informe admite hasta {{limit, number}} fotos y coinciden {{total, number}}. Acota las fechas o los filtros.',
+  report_template_missing: 'Esta plantilla ya no está disponible. Elige otra.',
 
   // Imports
   import_unreadable: 'No es un archivo Excel o CSV que se pueda leer.',

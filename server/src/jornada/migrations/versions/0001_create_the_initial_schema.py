@@ -358,6 +358,11 @@ def upgrade() -> None:
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("logo", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("columns", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("header_color", sa.Text(), nullable=False),
+        sa.Column("orientation", sa.Text(), nullable=False),
         sa.Column("changed_at", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
@@ -371,6 +376,102 @@ def upgrade() -> None:
         op.f("ix_report_templates_workspace_id_changed_at"),
         "report_templates",
         ["workspace_id", "changed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "reports",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("format", sa.Text(), nullable=False),
+        sa.Column("filter", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("design", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("logbook_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("logbook_name", sa.Text(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("entry_count", sa.Integer(), nullable=False),
+        sa.Column("photo_count", sa.Integer(), nullable=False),
+        sa.Column("missing_photo_count", sa.Integer(), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("file_bytes", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_reports_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_expires_at"), "reports", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_reports_workspace_id_requester_id_created_at"),
+        "reports",
+        ["workspace_id", "requester_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "search_cursors",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("changed_at", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_search_cursors_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_search_cursors")),
+    )
+    op.create_table(
+        "search_documents",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("logbook_id", sa.Uuid(), nullable=False),
+        sa.Column("local_timestamp", sa.DateTime(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("tag_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("supplier_key", sa.Text(), nullable=False),
+        sa.Column("responsible_id", sa.Uuid(), nullable=True),
+        sa.Column("is_locked", sa.Boolean(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("image_file_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("comment_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_search_documents_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_search_documents")),
+    )
+    op.create_index(
+        op.f("ix_search_documents_comment_ids"),
+        "search_documents",
+        ["comment_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("comment_ids IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_search_documents_search_text"),
+        "search_documents",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_search_documents_workspace_id_local_timestamp_id"),
+        "search_documents",
+        ["workspace_id", "local_timestamp", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_search_documents_workspace_id_logbook_id_local_timestamp"),
+        "search_documents",
+        ["workspace_id", "logbook_id", "local_timestamp"],
         unique=False,
     )
     op.create_table(
