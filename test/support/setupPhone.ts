@@ -1,4 +1,5 @@
 /** Replaces the native views and modules that the screens use outside `Platform`. */
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
@@ -21,3 +22,16 @@ jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 
 configure({ asyncUtilTimeout: 20_000 });
 Dimensions.set({ window: PHONE_SCREEN, screen: PHONE_SCREEN });
+
+// The query cache's five-minute timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
+
+// SQLite and the sync engine update screens at their own pace, as on a phone. Tests await the result.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
