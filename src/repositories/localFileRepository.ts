@@ -89,3 +89,20 @@ export async function listUploadedMediaIds(
   );
   return rows.map(row => row.id);
 }
+
+/**
+ * Returns the files that no change, upload or draft references: those that the user may no longer
+ * read, and those imported before `importedBefore` and never saved.
+ */
+export function listOrphanedFiles(reader: SqlReader, importedBefore: string): Promise<LocalFile[]> {
+  return reader.query(
+    `SELECT ${FILE_COLUMNS} FROM local_files
+      WHERE (state = 'revoked' OR (state = 'unconfirmed' AND created_at < ?))
+      AND media_id NOT IN (SELECT media_id FROM uploads)
+      AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(data, media_id) > 0)
+      AND NOT EXISTS (
+        SELECT 1 FROM outbox WHERE instr(change, media_id) > 0 OR instr(snapshot, media_id) > 0
+      )`,
+    [importedBefore],
+  );
+}

@@ -140,8 +140,3 @@ export async function listWorkspaceIdsToPush(reader: SqlReader): Promise<string[
   );
   return rows.map(row => row.workspace_id);
 }
-
-export async function hasOutboxItemsOrUploads(reader: SqlReader): Promise<boolean> {
-  const rows = await reader.query('SELECT 1 FROM outbox UNION ALL SELECT 1 FROM uploads LIMIT 1');
-  return rows.length > 0;
-}

@@ -9,6 +9,7 @@ import {
   listEvictableFiles,
   listFilesOfMedia,
   listMissingPreviews,
+  listOrphanedFiles,
   listUploadedMediaIds,
   storeLocalFile,
   type LocalFile,
@@ -19,6 +20,7 @@ import { getTransferTimeout } from './timing';
 import type { MediaLibrary, MediaVariant, SyncDependencies } from './types';
 
 const MIME_PATTERN = /^[A-Za-z0-9.+_-]{1,100}\/[A-Za-z0-9.+_-]{1,150}$/;
+const ORPHAN_RETENTION_MS = 24 * 60 * 60 * 1000;
 const DOWNLOAD_TIMEOUTS_MS = {
   original: getTransferTimeout(2 * MEGABYTE),
   thumbnail: getTransferTimeout(0),
@@ -47,14 +49,15 @@ function getFileName(mediaId: string, variant: MediaVariant, mime: string): stri
   return `${mediaId}-${variant}${EXTENSIONS_BY_MIME[normalizeMime(mime)] ?? ''}`;
 }
 
-function checkFileSize(byteCount: number): void {
+function checkFileSize(byteCount: number, name: string): void {
   if (byteCount === 0) {
-    throw new AppError('file_empty', 'The file has 0 bytes.');
+    throw new AppError('file_empty', 'The file has 0 bytes.', { name });
   }
   if (byteCount > MAX_FILE_BYTES) {
     throw new AppError(
       'file_too_large',
       `The file has ${byteCount} bytes, over ${MAX_FILE_BYTES}.`,
+      { name },
     );
   }
 }
@@ -62,6 +65,8 @@ function checkFileSize(byteCount: number): void {
 export class DeviceMediaLibrary implements MediaLibrary {
   private readonly downloads = new Map<string, Promise<string>>();
   private readonly unavailablePreviewIds = new Set<string>();
+  // An open form may hold a file of this run that no table references yet.
+  private readonly orphanCutoff = new Date(Date.now() - ORPHAN_RETENTION_MS).toISOString();
 
   constructor(private readonly dependencies: SyncDependencies) {}
 
@@ -69,17 +74,17 @@ export class DeviceMediaLibrary implements MediaLibrary {
     const { files } = this.dependencies;
     // A picker may report 0 for a size that it does not know, so the copy is measured too.
     if (file.bytes > 0) {
-      checkFileSize(file.bytes);
+      checkFileSize(file.bytes, file.name);
     }
     return this.addFile(file.mime, async name => {
       await files.importFile(name, file.uri);
-      checkFileSize((await files.getSize(name)) ?? 0);
+      checkFileSize((await files.getSize(name)) ?? 0, file.name);
       return files.readBytes(name);
     });
   }
 
   async importBytes(bytes: Uint8Array, mime: string): Promise<MediaReference> {
-    checkFileSize(bytes.length);
+    checkFileSize(bytes.length, mime);
     return this.addFile(mime, async name => {
       await this.dependencies.files.writeBytes(name, bytes);
       return bytes;
@@ -130,9 +135,11 @@ export class DeviceMediaLibrary implements MediaLibrary {
     await this.deleteFiles(await listEvictableFiles(this.dependencies.database));
   }
 
-  /** Downloads the thumbnails, signature images and logos that the device lacks. */
-  async cachePreviews(signal: AbortSignal): Promise<void> {
-    for (const preview of await listMissingPreviews(this.dependencies.database)) {
+  /** Deletes orphaned files, and downloads the thumbnails, signature images and logos that are missing. */
+  async refreshCache(signal: AbortSignal): Promise<void> {
+    const { database } = this.dependencies;
+    await this.deleteFiles(await listOrphanedFiles(database, this.orphanCutoff));
+    for (const preview of await listMissingPreviews(database)) {
       try {
         if (!this.unavailablePreviewIds.has(preview.mediaId)) {
           await this.obtainFile(preview, signal);

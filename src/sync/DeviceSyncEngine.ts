@@ -3,7 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { Workspace } from '../api/types';
 import { hasErrorCode } from '../domain/errors';
 import type { NetworkState } from '../platform/types';
-import { hasOutboxItemsOrUploads, UNSENT_WORK_TOPIC } from '../repositories/outboxRepository';
+import { UNSENT_WORK_TOPIC } from '../repositories/outboxRepository';
+import { hasUnsyncedRows } from '../repositories/unsyncedWorkRepository';
 import { deleteUpload, listUploadsOfRecord, queueUpload } from '../repositories/uploadRepository';
 import { storeWorkspace } from '../repositories/workspaceRepository';
 import { CoalescingTask } from './CoalescingTask';
@@ -20,7 +21,7 @@ const POLL_INTERVAL_MS = 60_000;
 
 type Phase = 'records' | 'uploads';
 
-/** Decides when to sync. Records, uploads and previews each run one at a time, and never wait for each other. */
+/** Decides when to sync. Records, uploads and the media cache each run one at a time, and never wait for each other. */
 export class DeviceSyncEngine implements SyncEngine {
   readonly status = createStore<SyncStatus>(() => ({
     isOnline: true,
@@ -34,7 +35,7 @@ export class DeviceSyncEngine implements SyncEngine {
 
   private readonly recordTask = new CoalescingTask(() => this.runRecordPhase());
   private readonly uploadTask = new CoalescingTask(() => this.runUploadPhase());
-  private readonly previewTask = new CoalescingTask(() => this.cachePreviews());
+  private readonly cacheTask = new CoalescingTask(() => this.refreshMediaCache());
   private readonly eventListeners = new Set<(event: RealtimeEvent) => void>();
   private readonly realtime: RealtimeConnection;
   private readonly errors: Record<Phase, unknown> = { records: null, uploads: null };
@@ -45,7 +46,7 @@ export class DeviceSyncEngine implements SyncEngine {
   private failureCount = 0;
   private isStarted = false;
   private isConnected = true;
-  private mayLackPreviews = true;
+  private hasMediaChanged = true;
 
   constructor(
     private readonly dependencies: SyncDependencies,
@@ -77,7 +78,7 @@ export class DeviceSyncEngine implements SyncEngine {
     this.abortController.abort();
     clearTimeout(this.syncTimer);
     await Promise.all(
-      [this.recordTask, this.uploadTask, this.previewTask].map(task => task.waitUntilIdle()),
+      [this.recordTask, this.uploadTask, this.cacheTask].map(task => task.waitUntilIdle()),
     );
   }
 
@@ -106,7 +107,7 @@ export class DeviceSyncEngine implements SyncEngine {
   }
 
   hasUnsyncedWork(): Promise<boolean> {
-    return hasOutboxItemsOrUploads(this.dependencies.database);
+    return hasUnsyncedRows(this.dependencies.database);
   }
 
   subscribeToEvents(listener: (event: RealtimeEvent) => void): () => void {
@@ -115,7 +116,7 @@ export class DeviceSyncEngine implements SyncEngine {
   }
 
   private handleCommit(topics: ReadonlySet<string>): void {
-    this.mayLackPreviews ||= topics.has('media');
+    this.hasMediaChanged ||= topics.has('media');
     if (topics.has(UNSENT_WORK_TOPIC)) {
       this.requestSync([]);
     }
@@ -167,7 +168,7 @@ export class DeviceSyncEngine implements SyncEngine {
     }
     if (this.isStarted) {
       this.scheduleNextSync();
-      void this.previewTask.run();
+      void this.cacheTask.run();
     }
   }
 
@@ -216,14 +217,14 @@ export class DeviceSyncEngine implements SyncEngine {
     );
   }
 
-  private async cachePreviews(): Promise<void> {
-    if (!this.mayLackPreviews || !this.isStarted || this.errors.records) {
+  private async refreshMediaCache(): Promise<void> {
+    if (!this.hasMediaChanged || !this.isStarted || this.errors.records) {
       return;
     }
-    this.mayLackPreviews = false;
-    // Previews are a cache, so a failure only leaves them for the next sync.
-    await this.media.cachePreviews(this.abortController.signal).catch(() => {
-      this.mayLackPreviews = true;
+    this.hasMediaChanged = false;
+    // A failure only leaves the work for the next sync.
+    await this.media.refreshCache(this.abortController.signal).catch(() => {
+      this.hasMediaChanged = true;
     });
   }
 }

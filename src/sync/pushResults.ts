@@ -20,12 +20,11 @@ export interface PushOutcome extends Pick<Schemas['ChangeResult'], 'status' | 'r
   error: SyncError | null;
 }
 
-const STATES_BY_STATUS: Record<Exclude<PushOutcome['status'], 200 | 409>, OutboxState> = {
+const STATES_BY_STATUS: Partial<Record<PushOutcome['status'], OutboxState>> = {
   402: 'waiting',
   403: 'rejected',
   422: 'invalid',
   424: 'waiting',
-  500: 'pending',
 };
 
 /** True if the change stays in the outbox, so that the changes that depend on it must wait. */
@@ -33,17 +32,27 @@ export function isBlocking({ status }: PushOutcome): boolean {
   return status !== 200 && status !== 409 && status !== 403;
 }
 
+/** True if the change leaves the outbox. A refused read mark holds nothing for the user to recover. */
+function isSettled({ status, item }: PushOutcome): boolean {
+  return (
+    status === 200 ||
+    status === 409 ||
+    (status === 403 && item.change.entity_type === 'notification')
+  );
+}
+
 function updateOutbox(transaction: Transaction, state: RecordState, outcome: PushOutcome): void {
-  const { status, error } = outcome;
+  const { error } = outcome;
+  const newState = STATES_BY_STATUS[outcome.status] ?? 'pending';
   // The user may have discarded or corrected the change while its request was in flight.
   const item = state.items.find(({ change }) => change.change_id === outcome.item.change.change_id);
   if (!item) {
     return;
   }
-  if (status === 200 || status === 409) {
+  if (isSettled(outcome)) {
     state.items = state.items.filter(other => other !== item);
-  } else if (item.state !== STATES_BY_STATUS[status] || item.error?.code !== error?.code) {
-    const updatedItem = { ...item, state: STATES_BY_STATUS[status], error };
+  } else if (item.state !== newState || item.error?.code !== error?.code) {
+    const updatedItem = { ...item, state: newState, error };
     state.items = state.items.map(other => (other === item ? updatedItem : other));
     updateOutboxItem(transaction, updatedItem);
   }
@@ -94,7 +103,7 @@ export async function storeOutcomes(
         workingSet.removeServerCopy(entityType, entityId);
       }
     }
-    const settled = outcomes.filter(({ status }) => status === 200 || status === 409);
+    const settled = outcomes.filter(isSettled);
     deleteOutboxItems(
       transaction,
       settled.map(outcome => outcome.item),

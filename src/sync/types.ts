@@ -58,7 +58,7 @@ export interface SyncEngine {
   syncNow(): Promise<void>;
   /** Stores a workspace that an API call returned, and queues its logo if this device holds it. */
   addWorkspace(workspace: Workspace): Promise<void>;
-  /** True while a change in any state, or a file that the server has not confirmed, remains. */
+  /** True while a change in any state, a draft, or a file that the server has not confirmed, remains. */
   hasUnsyncedWork(): Promise<boolean>;
   subscribeToEvents(listener: (event: RealtimeEvent) => void): () => void;
 }
