@@ -27,6 +27,8 @@ def create_settings() -> Settings:
         redis_url=os.environ.get("REDIS_URL", DEFAULT_REDIS_URL),
         web_url=os.environ.get("WEB_URL", "http://localhost:8081"),
         secret_key=SecretStr("development-key-that-protects-nothing"),
+        log_level="WARNING",
+        requests_per_user=1_000_000,
         sign_in_requests_per_client=100_000,
         smtp_host="localhost",
         mail_from="Jornada <jornada@example.com>",

@@ -15,7 +15,14 @@ from jornada.errors import ErrorBody
 from jornada.exports.router import router as exports_router
 from jornada.imports.router import router as imports_router
 from jornada.media.router import router as media_router
+from jornada.operations.middleware import (
+    BodyLimitMiddleware,
+    RequestLogMiddleware,
+    SecurityHeadersMiddleware,
+    UnexpectedErrorMiddleware,
+)
 from jornada.operations.router import router as operations_router
+from jornada.realtime.hub import EventHub
 from jornada.realtime.router import router as realtime_router
 from jornada.reports.router import router as reports_router
 from jornada.runtime import Runtime
@@ -50,7 +57,8 @@ ROUTERS = (
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.event_hub.run_in_background():
+        yield
     app.state.runtime.close()
 
 
@@ -77,12 +85,18 @@ def create_routes() -> FastAPI:
 def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_routes()
     app.state.runtime = Runtime(settings, services)
+    app.state.event_hub = EventHub(settings)
+    # The middleware that is added last sees a request first.
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(UnexpectedErrorMiddleware)
     app.add_middleware(
         CORSMiddleware,
-        allow_origins=[settings.web_url],
+        allow_origins=[settings.web_origin],
         allow_methods=["*"],
         allow_headers=["*"],
         expose_headers=["*"],
         max_age=7200,
     )
+    app.add_middleware(SecurityHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     return app

@@ -23,7 +23,9 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPB
 def get_caller(runtime: CurrentRuntime, credentials: BearerCredentials) -> Caller:
     if credentials is None:
         raise ApiError(ErrorCode.INVALID_ACCESS_TOKEN, "The Authorization header has no bearer token.")
-    return authenticate_token(runtime, credentials.credentials)
+    caller = authenticate_token(runtime, credentials.credentials)
+    runtime.throttle.count_request(caller.user_id)
+    return caller
 
 
 CurrentCaller = Annotated[Caller, Depends(get_caller)]

@@ -3,18 +3,25 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+from aiosmtplib import SMTPException
+from botocore.exceptions import BotoCoreError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import JsonValue
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from jornada.errors import ApiError, ErrorCode
 
 CODES_BY_HTTP_STATUS = {404: ErrorCode.NOT_FOUND, 405: ErrorCode.METHOD_NOT_ALLOWED}
+OUTAGE_ERRORS = (OperationalError, PoolTimeoutError, OSError, SMTPException, BotoCoreError)
 
 
 def build_error_response(error: ApiError, headers: Mapping[str, str] | None = None) -> JSONResponse:
+    if retry_after_seconds := error.body.details.get("retry_after_seconds"):
+        headers = {"Retry-After": str(retry_after_seconds)}
     return JSONResponse(error.body.model_dump(mode="json"), error.code.status, headers)
 
 
@@ -24,6 +31,14 @@ def build_validation_error(problems: Sequence[Mapping[str, Any]]) -> ApiError:
         ".".join(map(str, problem["loc"])): problem["msg"] for problem in problems[:20]
     }
     return ApiError(ErrorCode.INVALID_INPUT, f"Invalid fields: {', '.join(fields)}.", fields=fields)
+
+
+def convert_unexpected_error(error: Exception) -> ApiError:
+    if isinstance(error, OUTAGE_ERRORS):
+        return ApiError(
+            ErrorCode.SERVICE_UNAVAILABLE, "The database, file store or mail server is unavailable."
+        )
+    return ApiError(ErrorCode.INTERNAL_ERROR, "The request failed unexpectedly.")
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -37,5 +52,10 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if isinstance(error.__cause__, ApiError):
+            return build_error_response(error.__cause__)
+        if isinstance(error.__cause__, OSError):
+            # The body could not be spooled to disk, which is not the client's fault.
+            return build_error_response(convert_unexpected_error(error.__cause__))
         code = CODES_BY_HTTP_STATUS.get(error.status_code, ErrorCode.INVALID_INPUT)
         return build_error_response(ApiError(code, error.detail), error.headers)

@@ -14,6 +14,7 @@ from sqlalchemy import Engine, create_engine, make_url
 from sqlalchemy.orm import Session
 
 from jornada.jobs.models import Job
+from jornada.operations.throttling import RequestThrottle
 from jornada.realtime.events import Event, get_channel_name
 from jornada.services import Services
 from jornada.settings import Settings
@@ -21,6 +22,7 @@ from jornada.sync.clock import WorkspaceClock
 
 RUN_JOB_TASK_NAME = "jornada.run_job"
 REDIS_TIMEOUT_SECONDS = 1
+DATABASE_TIMEOUT_SECONDS = 10
 
 logger = structlog.get_logger()
 
@@ -30,6 +32,8 @@ def create_database_engine(database_url: str) -> Engine:
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=10,
         max_overflow=10,
+        pool_timeout=DATABASE_TIMEOUT_SECONDS,
+        connect_args={"connect_timeout": DATABASE_TIMEOUT_SECONDS},
         pool_pre_ping=True,
         hide_parameters=True,
         json_serializer=orjson.dumps,
@@ -105,6 +109,7 @@ class Runtime:
             socket_timeout=REDIS_TIMEOUT_SECONDS,
         )
         self.celery = create_celery(settings)
+        self.throttle = RequestThrottle(settings.requests_per_user)
 
     @contextmanager
     def begin_transaction(self) -> Iterator[Transaction]:

@@ -10,8 +10,6 @@ from jornada.runtime import RUN_JOB_TASK_NAME, Runtime
 from jornada.services import Services
 from jornada.settings import Settings
 
-DUE_JOB_DISPATCH_SECONDS = 15
-
 
 def create_worker(settings: Settings, services: Services) -> Celery:
     runtime = Runtime(settings, services)
@@ -30,9 +28,8 @@ def create_worker(settings: Settings, services: Services) -> Celery:
         with runtime.begin_transaction() as transaction:
             transaction.enqueue_job(job_name)
 
-    celery.add_periodic_task(
-        DUE_JOB_DISPATCH_SECONDS, dispatch_due_jobs.s(), expires=DUE_JOB_DISPATCH_SECONDS
-    )
+    dispatch_seconds = settings.job_lease_seconds / 2
+    celery.add_periodic_task(dispatch_seconds, dispatch_due_jobs.s(), expires=dispatch_seconds)
     for definition in JOB_DEFINITIONS.values():
         if definition.interval is not None:
             celery.add_periodic_task(

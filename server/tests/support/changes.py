@@ -1,9 +1,10 @@
 """Builders of changes and entry content, as JSON."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4, uuid5
 
 from jornada.database import get_current_time
 from jornada.schema_types import format_instant
+from jornada.text import normalize_text
 
 
 def create_id():
@@ -57,3 +58,16 @@ def build_update_entry(entry, **new_values):
         name: {"base_value": entry["content"][name], "new_value": value} for name, value in new_values.items()
     }
     return build_change("entry", "update_entry", entry["id"], fields, base_version=entry["version"])
+
+
+def build_entry_action(operation, entry):
+    """Build a change without fields, such as `delete_entry`."""
+    return build_change("entry", operation, entry["id"], base_version=entry["version"])
+
+
+def build_tag(workspace_id, label):
+    return {"id": str(uuid5(UUID(workspace_id), normalize_text(label))), "label": label}
+
+
+def list_statuses(results):
+    return [result["status"] for result in results]

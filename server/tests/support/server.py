@@ -1,5 +1,6 @@
 """Signed-in users of the API under test."""
 
+from contextlib import contextmanager
 from uuid import UUID
 
 from jornada.jobs.runner import list_due_job_ids, run_job
@@ -30,6 +31,12 @@ class Server:
         while job_ids := list_due_job_ids(self.runtime):
             for job_id in job_ids:
                 run_job(self.runtime, job_id)
+
+    def run_job(self, name, **arguments):
+        """Run one job, as the scheduler would, and the jobs that it enqueues."""
+        with self.runtime.begin_transaction() as transaction:
+            transaction.enqueue_job(name, **arguments)
+        self.run_jobs()
 
     def list_emails(self, address):
         return self.runtime.services.mailer.list_messages(address)
@@ -88,3 +95,33 @@ class ApiUser:
 
     def create_entry(self, logbook_id, **content):
         return self.apply_change(build_create_entry(logbook_id, **content))
+
+    def put_chunk(self, media_id, chunk, offset=0):
+        parameters = {"workspace_id": self.workspace_id, "offset": offset}
+        return self.request("PUT", f"/media/{media_id}", params=parameters, files={"chunk": chunk})
+
+    def upload_media(self, media_id, content):
+        self.put_chunk(media_id, content).raise_for_status()
+
+    def get_upload_offset(self, media_id):
+        response = self.request("HEAD", f"/media/{media_id}", params={"workspace_id": self.workspace_id})
+        return int(response.raise_for_status().headers["Upload-Offset"])
+
+    def download_media(self, media_id, variant="original"):
+        return self.request(
+            "GET", f"/media/{media_id}", params={"workspace_id": self.workspace_id, "variant": variant}
+        )
+
+    def list_versions(self, entry_id):
+        return (
+            self.request("GET", f"/workspaces/{{workspace_id}}/entries/{entry_id}/versions")
+            .raise_for_status()
+            .json()
+        )
+
+    @contextmanager
+    def open_websocket(self):
+        with self.server.client.websocket_connect("/ws") as websocket:
+            websocket.send_json({"access_token": self.access_token})
+            assert websocket.receive_json() == {"name": "ready"}
+            yield websocket

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from fastapi import APIRouter, Depends, Request
-from sqlalchemy import delete
 
 from jornada.auth import codes, profile, sessions
 from jornada.auth.models import DeviceSession, User
@@ -49,7 +48,7 @@ def refresh_session(body: RefreshRequest, runtime: CurrentRuntime) -> AccessToke
 def sign_out(body: RefreshRequest, runtime: CurrentRuntime) -> None:
     session_id = decode_refresh_token(runtime.settings, body.refresh_token)
     with runtime.begin_transaction() as transaction:
-        transaction.session.execute(delete(DeviceSession).where(DeviceSession.id == session_id))
+        sessions.revoke_sessions(transaction, DeviceSession.id == session_id)
 
 
 @router.get("/me")

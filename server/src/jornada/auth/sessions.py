@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from jornada.auth.models import DeviceSession, User
 from jornada.auth.schemas import SignInResult, UserProfile
@@ -16,6 +16,7 @@ from jornada.auth.tokens import (
 )
 from jornada.database import get_current_time
 from jornada.errors import ApiError, ErrorCode
+from jornada.realtime.publishing import publish_to_users
 from jornada.runtime import Runtime, Transaction
 
 SESSION_LIFETIME = timedelta(days=180)
@@ -59,8 +60,19 @@ def refresh_session(transaction: Transaction, refresh_token: str) -> str:
     return create_access_token(transaction.settings, session_id)
 
 
+def revoke_sessions(transaction: Transaction, condition: ColumnElement[bool]) -> None:
+    """Delete the sessions that match `condition`, and make their WebSockets close."""
+    user_ids = transaction.session.scalars(
+        delete(DeviceSession).where(condition).returning(DeviceSession.user_id)
+    )
+    publish_to_users(transaction, "access.changed", set(user_ids), workspace_id=None)
+
+
 def authenticate_token(runtime: Runtime, access_token: str) -> Caller:
-    session_id = decode_access_token(runtime.settings, access_token)
+    return load_caller(runtime, decode_access_token(runtime.settings, access_token))
+
+
+def load_caller(runtime: Runtime, session_id: UUID) -> Caller:
     with runtime.autocommit_engine.connect() as connection:
         user_id = connection.scalar(SELECT_SESSION_USER, {"session_id": session_id})
     if user_id is None:

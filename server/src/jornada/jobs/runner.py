@@ -3,7 +3,7 @@
 import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
@@ -15,8 +15,7 @@ from jornada.jobs.models import Job
 from jornada.jobs.registry import JOB_DEFINITIONS
 from jornada.runtime import Runtime
 
-LEASE_DURATION = timedelta(seconds=30)
-LEASE_RENEWAL_SECONDS = 10
+RENEWALS_PER_LEASE = 3
 
 logger = structlog.get_logger()
 
@@ -49,13 +48,16 @@ def list_due_job_ids(runtime: Runtime) -> list[UUID]:
         return list(session.scalars(query))
 
 
+def get_lease_end(runtime: Runtime) -> datetime:
+    return get_current_time() + timedelta(seconds=runtime.settings.job_lease_seconds)
+
+
 def claim_job(runtime: Runtime, job_id: UUID) -> Job | None:
-    now = get_current_time()
     with runtime.begin_transaction() as transaction:
         return transaction.session.scalar(
             update(Job)
-            .where(Job.id == job_id, Job.leased_until <= now)
-            .values(leased_until=now + LEASE_DURATION, attempt_count=Job.attempt_count + 1)
+            .where(Job.id == job_id, Job.leased_until <= get_current_time())
+            .values(leased_until=get_lease_end(runtime), attempt_count=Job.attempt_count + 1)
             .returning(Job)
         )
 
@@ -70,13 +72,11 @@ def keep_lease(runtime: Runtime, job_id: UUID) -> Iterator[None]:
     has_ended = threading.Event()
 
     def renew_lease() -> None:
-        while not has_ended.wait(LEASE_RENEWAL_SECONDS):
+        while not has_ended.wait(runtime.settings.job_lease_seconds / RENEWALS_PER_LEASE):
             try:
                 with runtime.begin_transaction() as transaction:
                     transaction.session.execute(
-                        update(Job)
-                        .where(Job.id == job_id)
-                        .values(leased_until=get_current_time() + LEASE_DURATION)
+                        update(Job).where(Job.id == job_id).values(leased_until=get_lease_end(runtime))
                     )
             except OperationalError:
                 logger.warning("job_lease_renewal_failed", job_id=str(job_id))

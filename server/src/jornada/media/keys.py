@@ -17,3 +17,12 @@ def get_original_key(workspace_id: UUID, media_id: UUID) -> str:
 
 def get_thumbnail_key(workspace_id: UUID, media_id: UUID) -> str:
     return f"{get_media_prefix(workspace_id, media_id)}/thumbnail"
+
+
+def get_chunks_prefix(workspace_id: UUID, media_id: UUID) -> str:
+    return f"{get_media_prefix(workspace_id, media_id)}/chunks"
+
+
+def get_chunk_key(workspace_id: UUID, media_id: UUID, start_offset: int, end_offset: int) -> str:
+    """The key names both offsets, so concurrent chunks of different sizes cannot replace each other."""
+    return f"{get_chunks_prefix(workspace_id, media_id)}/{start_offset}-{end_offset}"

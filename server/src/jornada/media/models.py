@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text
+from sqlalchemy import ARRAY, Integer, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from jornada.database import SyncedRow, get_current_time
+from jornada.database import SyncedRow, WorkspaceRow, get_current_time
 from jornada.media.schemas import MediaType, TranscriptState
 
 
@@ -26,3 +26,13 @@ class Media(SyncedRow):
     transcript: Mapped[str | None]
     transcript_error: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class MediaUpload(WorkspaceRow):
+    """The staged chunks of the unfinished upload of media `id`."""
+
+    __tablename__ = "media_uploads"
+
+    # 0, then the offset at which each staged chunk ends.
+    chunk_offsets: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    updated_at: Mapped[datetime]

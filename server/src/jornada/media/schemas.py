@@ -8,6 +8,7 @@ from jornada.schema_types import Schema, Sha256
 from jornada.sync.base_schemas import SyncedRecord
 
 MediaType = Literal["photo", "file", "audio", "signature", "logo"]
+MediaVariant = Literal["original", "thumbnail"]
 TranscriptState = Literal["none", "queued", "done", "failed"]
 
 
@@ -31,3 +32,9 @@ class MediaRecord(SyncedRecord):
     # The automatic transcript. A corrected one is entry content.
     transcript: str | None
     transcript_error: str | None
+
+
+class UploadState(Schema):
+    # The number of bytes that the server has stored.
+    offset: int
+    is_uploaded: bool

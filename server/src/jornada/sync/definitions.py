@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement
 
 from jornada.database import SyncedRow
 from jornada.sync.base_schemas import SyncedRecord
+from jornada.sync.clock import WorkspaceClock
 from jornada.sync.models import Tombstone
 from jornada.sync.schemas import EntityType
 from jornada.workspaces.access import Access, WriteContext
@@ -40,13 +41,24 @@ def add_tombstone(
 ) -> None:
     """Remove a record from the devices of `user_id`, or of all who may read `logbook_id`."""
     context.session.add(
-        Tombstone(
-            workspace_id=context.access.workspace_id,
-            id=uuid4(),
-            changed_at=context.clock.next_timestamp(),
-            entity_type=entity_type,
-            entity_id=entity_id,
-            logbook_id=logbook_id,
-            user_id=user_id,
-        )
+        build_tombstone(context.clock, entity_type, entity_id, logbook_id=logbook_id, user_id=user_id)
+    )
+
+
+def build_tombstone(
+    clock: WorkspaceClock,
+    entity_type: EntityType,
+    entity_id: UUID,
+    *,
+    logbook_id: UUID | None = None,
+    user_id: UUID | None = None,
+) -> Tombstone:
+    return Tombstone(
+        workspace_id=clock.workspace_id,
+        id=uuid4(),
+        changed_at=clock.next_timestamp(),
+        entity_type=entity_type,
+        entity_id=entity_id,
+        logbook_id=logbook_id,
+        user_id=user_id,
     )

@@ -77,4 +77,4 @@ def load_records(
         build_records_query(access, entity_type),
         {"workspace_id": access.workspace_id, "ids": list(record_ids)},
     )
-    return {record_id: record for record_id, record in rows}
+    return dict(rows.all())
