@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Fragment, useEffect, useLayoutEffect, useState, type ComponentType } from 'react';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -58,6 +58,10 @@ export function App({ platform, session, signInExtras }: AppProps) {
   useEffect(() => {
     void Promise.resolve(useSettingsStore.persist.rehydrate()).then(() => setHasSettings(true));
   }, []);
+  useEffect(() => {
+    // Makes the keyboard and the system's dialogs follow the app. The web has no such call.
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
   useLayoutEffect(() => applyLanguage(language, platform.deviceLocale), [language, platform]);
 
   return (

@@ -1,8 +1,10 @@
-import type { ComponentType } from 'react';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 
 import { App } from '../../src/App';
 import type { Platform } from '../../src/platform/types';
 import { SessionService } from '../../src/services/SessionService';
+import { createFakeBilling } from './fakeBilling';
+import { FakeStoreSheet } from './FakeStoreSheet';
 import { TestLogins } from './TestLogins';
 
 /** Returns the app with the development stand-ins handed in. */
@@ -10,7 +12,17 @@ export function createDevelopmentApp(devicePlatform: Platform): {
   Root: ComponentType;
   session: SessionService;
 } {
-  const platform = { ...devicePlatform };
+  const { Shell: DeviceShell = Fragment } = devicePlatform;
+  function Shell({ children }: { children: ReactNode }) {
+    return (
+      <DeviceShell>
+        {children}
+        <FakeStoreSheet />
+      </DeviceShell>
+    );
+  }
+
+  const platform = { ...devicePlatform, billing: createFakeBilling(), Shell };
   const session = new SessionService(platform);
   return {
     session,

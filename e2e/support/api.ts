@@ -124,7 +124,7 @@ export class ApiUser {
   }
 
   createLogbook(name = 'North Bridge site', type = 'general') {
-    return this.applyChange('logbook', 'create_logbook', { name, icon: 'construct', type });
+    return this.applyChange('logbook', 'create_logbook', { name, icon: 'construction', type });
   }
 
   createEntry(logbook, content = {}) {

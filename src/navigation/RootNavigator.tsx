@@ -6,7 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, type ComponentType } from 'react';
+import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { InboxNotifier } from '../components/activity/InboxNotifier';
@@ -32,6 +32,7 @@ export function RootNavigator({ initialPath }: { initialPath?: string }) {
   const colors = useColors();
   const isDark = useColorSchemeName() === 'dark';
   const reducesMotion = useReducedMotion();
+  const [isReady, setIsReady] = useState(false);
   const config = currentWorkspace ? WORKSPACE_LINKING_CONFIG : PICKER_LINKING_CONFIG;
 
   const linking = useMemo(
@@ -52,21 +53,24 @@ export function RootNavigator({ initialPath }: { initialPath?: string }) {
     [colors, isDark],
   );
 
-  useEffect(
-    () =>
-      platform.notifications.subscribeToTaps(path => {
-        const state = getStateFromPath(path, config);
-        const action = state && getActionFromState(state, config);
-        if (action) {
-          navigationRef.dispatch(action);
-        }
-      }),
-    [platform, config, navigationRef],
-  );
+  useEffect(() => {
+    // The tap that launched the app is delivered at once, so the navigator must exist by then.
+    if (!isReady) {
+      return;
+    }
+    return platform.notifications.subscribeToTaps(path => {
+      const state = getStateFromPath(path, config);
+      const action = state && getActionFromState(state, config);
+      if (action) {
+        navigationRef.dispatch(action);
+      }
+    });
+  }, [isReady, platform, config, navigationRef]);
 
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={() => setIsReady(true)}
       theme={theme}
       linking={linking}
       initialState={initialPath ? getStateFromPath(initialPath, config) : undefined}

@@ -3,14 +3,15 @@
 import shutil
 
 import typer
+from fastapi.testclient import TestClient
 from redis import Redis, RedisError
 from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
-from jornada.runtime import Runtime
+from jornada_dev.api import app
 from jornada_dev.databases import drop_database, prepare_database
 from jornada_dev.demo.workspace import create_demo_workspace
-from jornada_dev.environment import create_services, create_settings, get_data_directory
+from jornada_dev.environment import create_settings, get_data_directory
 
 cli = typer.Typer()
 
@@ -35,8 +36,8 @@ def prepare_environment() -> None:
 @cli.command("seed")
 def seed_demo() -> None:
     """Create the demo workspace if it is absent."""
-    settings = create_settings()
-    create_demo_workspace(Runtime(settings, create_services(settings, get_data_directory())))
+    with TestClient(app) as client:
+        create_demo_workspace(client, app.state.runtime)
 
 
 @cli.command("remove")

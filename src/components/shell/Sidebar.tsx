@@ -14,8 +14,9 @@ import { useRecords } from '../../hooks/useLocalQuery';
 import { TABS } from '../../navigation/tabs';
 import { useWorkspace } from '../../store/contexts';
 import { createStyles, radius, sizes, spacing, useIsWide } from '../../theme';
-import { getCurrentPlan } from '../../usecases/planLimits';
+import { getCurrentPlan } from '../../domain/plans';
 import { InboxButton } from '../activity/InboxButton';
+import { getLogbookIconName } from '../logbooks/LogbookIcon';
 import { SyncBadge } from '../sync/SyncBadge';
 import { OpenTaskCount } from '../tasks/OpenTaskCount';
 import { Avatar, Icon, Row, Stack, Text, Touchable, type IconName } from '../ui';
@@ -117,7 +118,7 @@ function Sidebar({ state, dispatch }: SidebarProps) {
         {activeLogbooks.map(logbook => (
           <SidebarItem
             key={logbook.id}
-            icon="book-outline"
+            icon={getLogbookIconName(logbook)}
             label={logbook.name}
             isActive={logbook.id === openLogbookId}
             onPress={() => openOverHome('EntryList', { logbookId: logbook.id })}

@@ -56,6 +56,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
     <Modal
       aria-label={title}
       transparent
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}

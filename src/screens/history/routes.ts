@@ -1,4 +1,7 @@
 import type { RouteTable } from '../../navigation/RouteTable';
+import { ConflictPickerScreen } from './ConflictPickerScreen';
+import { DeletedEntriesScreen } from './DeletedEntriesScreen';
+import { EntryHistoryScreen } from './EntryHistoryScreen';
 
 export type HistoryParams = {
   EntryHistory: { entryId: string };
@@ -6,4 +9,12 @@ export type HistoryParams = {
   DeletedEntries: { logbookId: string };
 };
 
-export const historyRoutes = {} as RouteTable<HistoryParams>;
+export const historyRoutes: RouteTable<HistoryParams> = {
+  EntryHistory: { component: EntryHistoryScreen, path: 'entries/:entryId/history' },
+  ConflictPicker: {
+    component: ConflictPickerScreen,
+    path: 'entries/:entryId/conflict',
+    isForm: true,
+  },
+  DeletedEntries: { component: DeletedEntriesScreen, path: 'logbooks/:logbookId/deleted' },
+};

@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import type { Workspace } from '../../api/types';
 import { LeaveWorkspaceButton } from '../../components/members/LeaveWorkspaceButton';
 import { ReceivedInvitations } from '../../components/members/ReceivedInvitations';
+import { OrphanedWork } from '../../components/sync/OrphanedWork';
 import {
   Button,
   EmptyState,
@@ -24,7 +25,7 @@ import { useSignOut } from '../../hooks/useSignOut';
 import { usePullToSync, useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAccount } from '../../store/contexts';
-import { getCurrentPlan } from '../../usecases/planLimits';
+import { getCurrentPlan } from '../../domain/plans';
 
 function WorkspaceRow({ workspace }: { workspace: Workspace }) {
   const { t } = useTranslation();
@@ -93,6 +94,7 @@ export function WorkspacePickerScreen({ navigation }: ScreenProps<'WorkspacePick
       <ScrollContent refreshControl={<RefreshControl {...pullToSync} />}>
         {!isOnline && <OfflineNotice message={t('workspaces.offline')} />}
         <ReceivedInvitations />
+        <OrphanedWork />
         {workspaces.length > 0 && (
           <Section title={t('workspaces.yours')}>
             <ListGroup>

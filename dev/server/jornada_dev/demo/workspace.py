@@ -4,31 +4,48 @@ import json
 from pathlib import Path
 from uuid import UUID
 
+from fastapi.testclient import TestClient
+
 from jornada.runtime import Runtime
 from jornada.workspaces.models import Workspace
-from jornada.workspaces.schemas import NewWorkspace
-from jornada.workspaces.service import create_workspace
 from jornada_dev import accounts
+from jornada_dev.demo import records
+from jornada_dev.demo.author import TIME_ZONE, WORKSPACE_ID, Author, get_past_time
 
-WORKSPACE_ID = UUID("6f0c2f0e-5b1d-4c39-9a55-1f6f1f0de000")
 PEOPLE_PATH = Path(__file__).parents[3] / "demoPeople.json"
+LOGBOOKS = (
+    ("Equipment checks", "tools", "general", records.record_equipment),
+    ("Gate visitors", "people", "people", records.record_visitors),
+    ("Yard stock", "inventory", "inventory", records.record_stock),
+    ("North Bridge site", "construction", "general", records.record_site),
+)
 
 
-def create_demo_workspace(runtime: Runtime) -> None:
+def create_demo_workspace(client: TestClient, runtime: Runtime) -> None:
     with runtime.begin_snapshot() as session:
         if session.get(Workspace, WORKSPACE_ID) is not None:
             return
-    owner, *others = json.loads(PEOPLE_PATH.read_text())
-    owner_id = accounts.sign_in_user(runtime, owner["email"], owner["display_name"]).user.id
-    with runtime.begin_transaction() as transaction:
-        create_workspace(
-            transaction,
-            owner_id,
-            NewWorkspace(
-                id=WORKSPACE_ID, name="Ribera Works", logo=None, currency="EUR", time_zone="Europe/Madrid"
-            ),
-        )
+    people = json.loads(PEOPLE_PATH.read_text())
+    ana, dana, luis, sam, julia = (
+        Author(client, accounts.sign_in_user(runtime, person["email"], person["display_name"]))
+        for person in people
+    )
+    settings = {"name": "Ribera Works", "logo": None, "currency": "EUR", "time_zone": TIME_ZONE.key}
+    ana.send_request("POST", "/workspaces", json={"id": str(WORKSPACE_ID), **settings})
     accounts.grant_pro_plan(runtime, WORKSPACE_ID)
-    for person in others:
-        user_id = accounts.sign_in_user(runtime, person["email"], person["display_name"]).user.id
-        accounts.add_member(runtime, WORKSPACE_ID, user_id, person["role"])
+    for author, person in zip((dana, luis, sam), people[1:], strict=False):
+        accounts.add_member(runtime, WORKSPACE_ID, UUID(author.id), person["role"])
+
+    logbook_ids = {}
+    for name, icon, logbook_type, record_entries in LOGBOOKS:
+        fields = {"name": name, "icon": icon, "type": logbook_type}
+        logbook_ids[name] = ana.apply_change(
+            "logbook", "create_logbook", fields, at=get_past_time(30, "08:00")
+        )["id"]
+        record_entries(records.Team(ana, dana, luis, sam), logbook_ids[name])
+
+    accounts.add_member(
+        runtime, WORKSPACE_ID, UUID(julia.id), "viewer", [UUID(logbook_ids["North Bridge site"])]
+    )
+    invitation = {"emails": ["omar@example.com"], "role": "member", "logbook_ids": None}
+    ana.send_request("POST", f"/workspaces/{WORKSPACE_ID}/invitations", json=invitation)
