@@ -7,6 +7,7 @@ import { AppError } from '../domain/errors';
 import { getFieldEdits } from '../domain/fieldEdits';
 import { canEditEntry } from '../domain/permissions';
 import { getRecord } from '../repositories/recordRepository';
+import { isEntryLocked } from '../repositories/signatureRepository';
 import { commitChanges } from '../sync/commitChanges';
 import { requirePermission, type ChangeContext } from './context';
 
@@ -25,7 +26,8 @@ export async function loadChangeableEntry(context: ChangeContext, entryId: strin
   if (!entry) {
     throw new AppError('not_found', `Entry ${entryId} is not on this device.`);
   }
-  if (!canChangeEntry(context, entry)) {
+  const isLocked = await isEntryLocked(context.database, context.workspace.id, entry);
+  if (!canChangeEntry(context, { ...entry, is_locked: isLocked })) {
     const isBlockedByLock = canChangeEntry(context, { ...entry, is_locked: false });
     throw new AppError(
       isBlockedByLock ? 'entry_locked' : 'permission_denied',

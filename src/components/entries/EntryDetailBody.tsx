@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Attachment } from '../../api/types';
 import { useAction } from '../../hooks/useAction';
+import { useIsEntryChangeable } from '../../hooks/useEntries';
 import { useMembers } from '../../hooks/useMembers';
 import { formatOccurrence } from '../../i18n/entryTexts';
 import type { Local } from '../../repositories/recordRepository';
 import { useWorkspace } from '../../store/contexts';
 import { useIsWide } from '../../theme';
-import { canChangeEntry, undeleteEntry, updateEntry } from '../../usecases/entries';
+import { undeleteEntry, updateEntry } from '../../usecases/entries';
 import { CommentSection } from '../comments/CommentSection';
 import { SignatureSection } from '../signatures/SignatureSection';
 import { EntrySyncNotice } from '../sync/EntrySyncNotice';
@@ -54,7 +55,7 @@ function Byline({ entry }: { entry: Local<'entry'> }) {
 export function EntryDetailBody({ entry }: { entry: Local<'entry'> }) {
   const context = useWorkspace();
   const isWide = useIsWide();
-  const isChangeable = entry.deleted_at === null && canChangeEntry(context, entry);
+  const isChangeable = useIsEntryChangeable(entry);
   const attachmentUpdate = useAction((attachments: Attachment[]) =>
     updateEntry(context, entry, { ...entry.content, attachments }),
   );

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Entry } from '../../api/types';
 import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useLocalQuery';
+import { useIsEntryChangeable } from '../../hooks/useEntries';
 import { useMembers } from '../../hooks/useMembers';
 import { describeError } from '../../i18n/describeError';
 import { formatEntryAsText } from '../../i18n/entryTexts';
 import { useWorkspace } from '../../store/contexts';
 import { showToast } from '../../store/feedbackStore';
-import { canChangeEntry, deleteEntry, undeleteEntry } from '../../usecases/entries';
+import { deleteEntry, undeleteEntry } from '../../usecases/entries';
 import type { SheetAction } from '../ui';
 
 /** What the user can do with `entry`. An action that their role does not allow is null. */
@@ -21,7 +22,7 @@ export function useEntryActions(entry: Entry, onDeleted?: () => void) {
   const { data: logbook } = useRecord('logbook', entry.logbook_id);
   const { id: entryId, logbook_id: logbookId } = entry;
   const isDeleted = entry.deleted_at !== null;
-  const isChangeable = !isDeleted && canChangeEntry(context, entry);
+  const isChangeable = useIsEntryChangeable(entry);
 
   const sharing = useAction(async () => {
     const { config, documents } = context.platform;
