@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Member } from '../api/types';
 import type { Person } from '../components/ui';
+import { canReadLogbook } from '../domain/members/grants';
 import { useWorkspace } from '../store/contexts';
 import { useRecordMap } from './useLocalQuery';
 
@@ -31,8 +32,7 @@ export function useMembers(): Team {
         userId === user.id
           ? user
           : (membersById.get(userId) ?? { id: userId, display_name: t('common.formerMember') }),
-      listLogbookMembers: logbookId =>
-        members.filter(member => member.logbook_ids?.includes(logbookId) ?? true),
+      listLogbookMembers: logbookId => members.filter(member => canReadLogbook(member, logbookId)),
     };
   }, [membersById, t, user]);
 }

@@ -24,7 +24,7 @@ class NewComment(Schema):
     target_type: CommentTargetType
     target_id: UUID
     text: CommentText = Field(min_length=1)
-    mentioned_user_ids: list[UUID] = Field(max_length=100)
+    mentioned_user_ids: list[UUID] = Field(max_length=1000)
 
 
 class CreateComment(BaseChange):

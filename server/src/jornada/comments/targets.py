@@ -8,6 +8,7 @@ from jornada.activity.service import Topic
 from jornada.comments.schemas import NewComment
 from jornada.entries.models import Entry
 from jornada.errors import ApiError, ErrorCode
+from jornada.sync.missing_records import build_missing_record_error
 from jornada.tasks.access import can_read_task
 from jornada.tasks.models import Task
 from jornada.tasks.service import build_topic
@@ -39,24 +40,23 @@ def describe_task(task: Task) -> CommentTarget:
     )
 
 
-def find_target(context: WriteContext, comment: NewComment) -> CommentTarget | None:
-    primary_key = (context.access.workspace_id, comment.target_id)
-    if comment.target_type == "task":
-        task = context.session.get(Task, primary_key)
-        return describe_task(task) if task else None
-    entry = context.session.get(Entry, primary_key)
-    return describe_entry(entry) if entry and entry.deleted_at is None else None
-
-
 def load_target(context: WriteContext, comment: NewComment) -> CommentTarget:
     """Return the target of `comment`, or raise if it is gone or the caller may not read it."""
     context.access.require_logbook(comment.logbook_id)
-    target = find_target(context, comment)
-    if target is None or target.topic.logbook_id != comment.logbook_id:
-        raise ApiError(
-            ErrorCode.PARENT_DELETED,
-            f"Logbook {comment.logbook_id} has no {comment.target_type} {comment.target_id}.",
-        )
+    primary_key = (context.access.workspace_id, comment.target_id)
+    row = (
+        context.session.get(Task, primary_key)
+        if comment.target_type == "task"
+        else context.session.get(Entry, primary_key)
+    )
+    if row is None:
+        raise build_missing_record_error(context, comment.target_id)
+    context.access.require_logbook(row.logbook_id)
+    if row.logbook_id != comment.logbook_id:
+        raise ApiError(ErrorCode.INVALID_INPUT, f"Record {row.id} is not in logbook {comment.logbook_id}.")
+    if isinstance(row, Entry) and row.deleted_at is not None:
+        raise ApiError(ErrorCode.PARENT_DELETED, f"Entry {row.id} is deleted.")
+    target = describe_entry(row) if isinstance(row, Entry) else describe_task(row)
     if not target.is_readable_by(context.access):
         raise ApiError(ErrorCode.TASK_NOT_ASSIGNED, f"Task {comment.target_id} has another assignee.")
     return target

@@ -19,7 +19,7 @@ SUPPORT_TEXTS = {
         "reply_subject": "El soporte de Jornada te ha respondido",
         "reply_heading": "{name}, del soporte de Jornada, te ha respondido",
         "action": "Abrir la conversación",
-        "footnote": "Contesta desde el chat de soporte de la app. Las respuestas a este correo no llegan al chat.",
+        "footnote": "Contesta desde el chat de la app. Las respuestas por correo no llegan al chat.",
         "training_subject": "Hemos recibido tu solicitud de formación",
         "training_body": "Has pedido una sesión para el {date}. Una persona de nuestro equipo te escribirá "
         "por el chat de soporte para concretar la hora.",

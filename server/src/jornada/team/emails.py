@@ -18,7 +18,7 @@ INVITATION_TEXTS = {
         "viewer": "As a viewer, you can read entries and export reports.",
         "sign_in": "Sign in as {email} to accept. You need no password: we email you a code.",
         "action": "See the invitation",
-        "footnote": "The invitation expires on {date}. If you weren’t expecting it, you can ignore this email.",
+        "footnote": "The invitation expires on {date}. If you didn’t expect it, ignore this email.",
     },
     "es": {
         "subject": "{inviter} te ha invitado a {workspace} en Jornada",
@@ -29,9 +29,9 @@ INVITATION_TEXTS = {
         "funciona sin cobertura.",
         "admin": "Como administrador, podrás escribir y editar registros, y gestionar bitácoras, tareas y "
         "personas.",
-        "member": "Como miembro, podrás escribir registros, comentar, firmar y anotar el avance de tus tareas.",
+        "member": "Como miembro, podrás escribir registros, comentar, firmar y avanzar en tus tareas.",
         "viewer": "Como lector, podrás consultar los registros y exportar informes.",
-        "sign_in": "Entra con {email} para aceptar. No necesitas contraseña: te enviamos un código por correo.",
+        "sign_in": "Entra con {email} para aceptar. No necesitas contraseña: te enviaremos un código.",
         "action": "Ver la invitación",
         "footnote": "La invitación caduca el {date}. Si no la esperabas, puedes ignorar este correo.",
     },

@@ -5,7 +5,7 @@ from sqlalchemy import Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jornada.database import WorkspaceRow, get_current_time
-from jornada.workspaces.permissions import Role
+from jornada.team.schemas import GrantableRole
 
 
 class Invitation(WorkspaceRow):
@@ -15,7 +15,7 @@ class Invitation(WorkspaceRow):
     __table_args__ = (UniqueConstraint("email", "workspace_id"),)
 
     email: Mapped[str]
-    role: Mapped[Role] = mapped_column(Text)
+    role: Mapped[GrantableRole] = mapped_column(Text)
     logbook_ids: Mapped[list[UUID] | None]
     inviter_id: Mapped[UUID]
     invited_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -4,15 +4,16 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from jornada.schema_types import Email, Instant, Schema
-from jornada.workspaces.permissions import Role
 
 MAX_INVITATION_ADDRESS_COUNT = 50
+
+GrantableRole = Literal["admin", "member", "viewer"]
 
 
 class AccessGrant(Schema):
     """A role, and the logbooks that it applies to."""
 
-    role: Literal["admin", "member", "viewer"]
+    role: GrantableRole
     # A collaborator's logbooks. None grants every logbook.
     logbook_ids: Annotated[list[UUID], Field(min_length=1, max_length=1000)] | None
 
@@ -35,7 +36,7 @@ class NewInvitations(AccessGrant):
 class SentInvitation(Schema):
     id: UUID
     email: str
-    role: Role
+    role: GrantableRole
     logbook_ids: list[UUID] | None
     expires_at: Instant
     # The link of the email. It works only for the account with the invited address.
@@ -46,7 +47,7 @@ class ReceivedInvitation(Schema):
     id: UUID
     workspace_name: str
     inviter_name: str
-    role: Role
+    role: GrantableRole
     # None for an invitation to every logbook.
     logbook_names: list[str] | None
     expires_at: Instant

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAction } from '../../hooks/useAction';
+import { useAccount } from '../../store/contexts';
+import { useSettingsStore } from '../../store/settingsStore';
+import { spacing } from '../../theme';
+import { Notice } from '../ui';
+
+/** Offers notifications until the user has answered the system's question. */
+export function NotificationPermissionNotice() {
+  const { t } = useTranslation();
+  const { notifications } = useAccount().platform;
+  const isEnabled = useSettingsStore(settings => settings.showsInboxNotifications);
+  const { data: permission, refetch } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: () => notifications.getPermission(),
+  });
+  const requestPermission = useAction(() => notifications.requestPermission().finally(refetch));
+
+  if (!isEnabled || permission !== 'undetermined') {
+    return null;
+  }
+  return (
+    <View style={styles.notice}>
+      <Notice
+        icon="notifications-outline"
+        message={t('activity.permission.message')}
+        action={{ label: t('activity.permission.action'), onPress: requestPermission.run }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.lg } });
