@@ -42,7 +42,8 @@ def write_excel(source: ReportSource, output_path: Path) -> None:
                 location: list[CellValue] = [sheet.row_count + 1, entry.number, sheet.columns[index].header]
                 overflow_rows.extend([*location, part] for part in other_parts)
         sheet.append_row(values)
-        totals.add_money(entry.content["money"])
+        if source.design.shows_money:
+            totals.add_money(entry.content["money"])
         source.record_progress(entry_index / source.scope.entry_count)
     sheet.end_table()
     for total in totals.list_totals():
@@ -86,11 +87,8 @@ def build_total_row(
 ) -> list[CellValue]:
     values: dict[str, CellValue] = {"amount": total.net, "currency": total.currency}
     row = [values.get(column.label_key) for column in columns]
-    description = source.describe_total(total)
-    if total.net not in row:
-        description += f" = {source.formatter.format_amount(total.net, total.currency)}"
     # The description takes the first cell, or follows the currency where the amount is the first column.
-    row[row.index(None)] = description
+    row[row.index(None)] = source.describe_total(total)
     return row
 
 

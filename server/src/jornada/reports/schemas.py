@@ -45,6 +45,11 @@ class ReportDesign(Schema):
     includes_comments: bool
     language: Language
 
+    @property
+    def shows_money(self) -> bool:
+        """A template without the amount column is for readers who should see no totals either."""
+        return self.columns is None or "amount" in self.columns
+
 
 class ReportView(ScopeSummary):
     id: UUID

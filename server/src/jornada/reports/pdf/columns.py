@@ -15,11 +15,27 @@ STANDARD_COLUMNS: list[ReportColumn] = [
     "date",
     "logbook",
     "title",
+    "responsible",
+    "person",
     "item",
     "quantity",
-    "person",
-    "responsible",
     "amount",
+]
+# Where the columns do not fit the page, these move, in this order, to lines under their row.
+MOVABLE_COLUMNS: list[ReportColumn] = [
+    "transcript",
+    "text",
+    "signatures",
+    "tags",
+    "person",
+    "supplier",
+    "kind",
+    "author",
+    "photos",
+    "progress",
+    "logbook",
+    "responsible",
+    "item",
 ]
 
 

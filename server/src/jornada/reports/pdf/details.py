@@ -9,9 +9,18 @@ from jornada.reports.entries import ReportEntry
 from jornada.reports.formatting import format_duration
 from jornada.reports.pdf.columns import PDF_COLUMNS
 from jornada.reports.pdf.document import Document, ImageFile
-from jornada.reports.pdf.photos import PhotoCell, PhotoGrid
+from jornada.reports.pdf.photos import PhotoCell, PhotoRow, arrange_photos, write_photo_row
 from jornada.reports.pdf.signatures import MIN_CARD_HEIGHT, write_signature
-from jornada.reports.pdf.text import BODY, CAPTION_BOLD, ENTRY_TITLE, META, NOTE, shorten_text, wrap_text
+from jornada.reports.pdf.text import (
+    BODY,
+    CAPTION_BOLD,
+    ENTRY_TITLE,
+    META,
+    NOTE,
+    SECTION_TITLE,
+    shorten_text,
+    wrap_text,
+)
 from jornada.reports.source import ReportSource
 from jornada.reports.template_schemas import ReportColumn
 
@@ -74,11 +83,15 @@ def write_details(
         PhotoCell(f"{entry.number}.{index + 1}", entry.photos[index]["comment"], image)
         for index, image in enumerate(islice(photo_files, len(entry.photos)))
     ]
-    grid = PhotoGrid(document, cells)
+    photo_rows = arrange_photos(cells, document.width)
     text_width = min(document.width, MAX_TEXT_WIDTH)
     title = f"{entry.number} · {entry.content['title'].strip() or source.labels['untitled']}"
 
-    start_section(document, get_opening_height(entry, grid, text_width), has_separator=not is_first)
+    opening_height = get_opening_height(entry, photo_rows, text_width)
+    if is_first:
+        write_details_title(document, opening_height)
+    else:
+        write_separator(document, opening_height)
     document.add_bookmark(shorten_text(title, ENTRY_TITLE, document.width), level=1)
     document.write_paragraph(title, ENTRY_TITLE)
     document.write_paragraph(describe_origin(source, entry), META)
@@ -87,7 +100,8 @@ def write_details(
     if entry.content["text"].strip():
         document.write_paragraph(entry.content["text"], BODY, max_width=text_width)
         document.y += BLOCK_GAP
-    grid.write_rows()
+    for row in photo_rows:
+        write_photo_row(document, row)
     for heading, text in list_notes(source, entry):
         document.reserve_height(CAPTION_BOLD.line_height + 2 * NOTE.line_height)
         document.write_paragraph(heading, CAPTION_BOLD, bar_color=colors.STRONG_BORDER)
@@ -97,20 +111,29 @@ def write_details(
         write_signature(document, signature)
 
 
-def get_opening_height(entry: ReportEntry, grid: PhotoGrid, text_width: float) -> float:
+def get_opening_height(entry: ReportEntry, photo_rows: list[PhotoRow], text_width: float) -> float:
     """Return the height of the heading and of what must follow it on the same page."""
     heading_height = ENTRY_TITLE.line_height + 2 * META.line_height + 2 * BLOCK_GAP
     # The slice holds more than `MAX_KEPT_LINE_COUNT` lines of any text.
     line_count = len(wrap_text(entry.content["text"][:2000], BODY, text_width))
     if line_count > MAX_KEPT_LINE_COUNT:
         return heading_height + 3 * BODY.line_height
-    first_block_height = grid.get_first_row_height() or (MIN_CARD_HEIGHT if entry.signatures else 0)
+    signature_height = MIN_CARD_HEIGHT if entry.signatures else 0
+    first_block_height = photo_rows[0].height if photo_rows else signature_height
     return heading_height + max(line_count * BODY.line_height + first_block_height, 3 * BODY.line_height)
 
 
-def start_section(document: Document, opening_height: float, *, has_separator: bool) -> None:
-    if not has_separator:
-        return
+def write_details_title(document: Document, opening_height: float) -> None:
+    title = document.source.labels["details"]
+    document.y += 2 * SECTION_GAP
+    document.reserve_height(SECTION_TITLE.line_height + SECTION_GAP + opening_height)
+    document.add_bookmark(title)
+    document.write_paragraph(title, SECTION_TITLE)
+    document.draw_rule(document.y + 3, document.source.design.header_color, thickness=1.2)
+    document.y += SECTION_GAP
+
+
+def write_separator(document: Document, opening_height: float) -> None:
     if document.remaining_height < opening_height + 2 * SECTION_GAP:
         document.start_page()
     else:

@@ -6,9 +6,9 @@ from jornada.reports import colors
 from jornada.reports.entries import ReportEntry
 from jornada.reports.filter_description import describe_filters
 from jornada.reports.images import fit_size
-from jornada.reports.pdf.columns import PDF_COLUMNS
+from jornada.reports.pdf.columns import MOVABLE_COLUMNS, PDF_COLUMNS
 from jornada.reports.pdf.document import Document
-from jornada.reports.pdf.table import Table, TableColumn
+from jornada.reports.pdf.table import Table, create_column, find_font_size
 from jornada.reports.pdf.text import (
     META,
     META_BOLD,
@@ -20,6 +20,7 @@ from jornada.reports.pdf.text import (
     shorten_text,
     wrap_text,
 )
+from jornada.reports.source import ReportSource
 from jornada.reports.template_schemas import ReportColumn
 from jornada.reports.totals import CurrencyTotal
 
@@ -85,20 +86,32 @@ def write_entry_table(
     complete_step: Callable[[], None],
 ) -> None:
     source = document.source
-    columns = {name: PDF_COLUMNS[name] for name in column_names}
-    rows = [[column.get_text(source, entry) for column in columns.values()] for entry in entries]
-    table_columns = [
-        TableColumn(source.labels[name], column.weight, column.is_right_aligned)
-        for name, column in columns.items()
-    ]
-    table = Table(document, table_columns, rows)
+    values = {name: [PDF_COLUMNS[name].get_text(source, entry) for entry in entries] for name in column_names}
+    columns = {
+        name: create_column(
+            source.labels[name], values[name], PDF_COLUMNS[name].weight, PDF_COLUMNS[name].is_right_aligned
+        )
+        for name in column_names
+    }
+    for name in MOVABLE_COLUMNS:
+        if find_font_size(columns.values(), document.width) is None:
+            columns.pop(name, None)
+    moved_names = [name for name in column_names if name not in columns]
+    table = Table(document, list(columns.values()))
     table.write_header()
-    for row in rows:
-        table.write_row(row)
+    for index in range(len(entries)):
+        note = describe_moved_values(source, {name: values[name][index] for name in moved_names})
+        table.write_row([values[name][index] for name in columns], note=note)
         complete_step()
     for total in totals:
         net = source.formatter.format_amount(total.net, total.currency)
         table.write_total_row(source.describe_total(total), net)
+
+
+def describe_moved_values(source: ReportSource, values: dict[ReportColumn, str]) -> str:
+    """Return the entry's text, then one line with the other labelled values."""
+    facts = [f"{source.labels[name]}: {value}" for name, value in values.items() if value and name != "text"]
+    return f"{values.get('text', '')}\n{' · '.join(facts)}".strip()
 
 
 def write_stock_table(document: Document) -> None:
@@ -111,11 +124,6 @@ def write_stock_table(document: Document) -> None:
         logbook_id: "" if source.scope.logbook_name else f" · {name}"
         for logbook_id, name in source.scope.logbook_names.items()
     }
-    columns = [
-        TableColumn(labels["item"], weight=3),
-        TableColumn(labels["unit"], weight=1),
-        *(TableColumn(labels[key], is_right_aligned=True) for key in ("stock_in", "stock_out", "balance")),
-    ]
     rows = [
         [
             item.item_name + logbook_suffixes[item.logbook_id],
@@ -124,13 +132,22 @@ def write_stock_table(document: Document) -> None:
         ]
         for item in balances
     ]
+    names, units, *quantities = zip(*rows, strict=True)
+    columns = [
+        create_column(labels["item"], names, weight=3),
+        create_column(labels["unit"], units, weight=1),
+        *(
+            create_column(labels[key], values, is_right_aligned=True)
+            for key, values in zip(("stock_in", "stock_out", "balance"), quantities, strict=True)
+        ),
+    ]
     document.y += 22
     document.reserve_height(110)
     document.add_bookmark(labels["stock"])
     document.write_paragraph(labels["stock"], SECTION_TITLE)
     document.write_paragraph(source.describe_stock(), META)
     document.y += 8
-    table = Table(document, columns, rows)
+    table = Table(document, columns)
     table.write_header()
     for item, row in zip(balances, rows, strict=True):
         table.write_row(row, flagged_indexes=[len(row) - 1] if item.balance < 0 else [])

@@ -12,9 +12,10 @@ from jornada.reports.pdf.text import CAPTION, CAPTION_BOLD, measure_text, wrap_t
 
 PHOTO_GAP = 10
 CAPTION_GAP = 4
-MIN_CELL_WIDTH = 230
-MAX_HEIGHT_RATIO = 1.05
-MISSING_PHOTO_HEIGHT = 60
+MIN_ROW_HEIGHT = 160
+MAX_ROW_HEIGHT = 200
+# A narrower image still gets a cell that is wide enough for its caption.
+MIN_ASPECT_RATIO = 0.55
 # A longer comment is written under the row, where it can continue across pages.
 MAX_CAPTION_LINE_COUNT = 6
 # ReportLab holds the whole file in memory, so a report with more photos embeds smaller ones. Each edge
@@ -29,6 +30,14 @@ class PhotoCell:
     comment: str
     # None for a photo that has not been uploaded.
     image: ImageFile | None
+
+    @property
+    def aspect_ratio(self) -> float:
+        return max(self.image.width / self.image.height, MIN_ASPECT_RATIO) if self.image else 1
+
+    @property
+    def caption_indent(self) -> float:
+        return measure_text(f"{self.label}  ", CAPTION_BOLD)
 
 
 def prepare_photos(
@@ -47,65 +56,66 @@ def prepare_photos(
     return executor.map(store_photo, media_ids)
 
 
-class PhotoGrid:
-    def __init__(self, document: Document, cells: list[PhotoCell]) -> None:
-        self.document = document
-        column_count = int(document.width / MIN_CELL_WIDTH)
-        self.cell_width = (document.width - PHOTO_GAP * (column_count - 1)) / column_count
-        self.rows = [cells[start : start + column_count] for start in range(0, len(cells), column_count)]
+@dataclass(frozen=True)
+class PhotoRow:
+    """Photos of one height, side by side."""
 
-    def get_first_row_height(self) -> float:
-        return self.get_row_height(self.rows[0]) if self.rows else 0
+    cells: list[PhotoCell]
+    image_height: float
 
-    def write_rows(self) -> None:
-        for row in self.rows:
-            self.write_row(row)
+    @property
+    def height(self) -> float:
+        line_count = max(1, *(len(self.wrap_caption(cell)) for cell in self.cells))
+        return self.image_height + CAPTION_GAP + line_count * CAPTION.line_height
 
-    def write_row(self, row: list[PhotoCell]) -> None:
-        document = self.document
-        row_height = self.get_row_height(row)
-        document.reserve_height(row_height)
-        for index, cell in enumerate(row):
-            self.draw_cell(cell, document.left + index * (self.cell_width + PHOTO_GAP))
-        document.y += row_height + PHOTO_GAP
-        for cell in row:
-            if cell.comment.strip() and not self.wrap_caption(cell):
-                document.write_paragraph(f"{cell.label} {cell.comment}", CAPTION)
-                document.y += PHOTO_GAP
-
-    def draw_cell(self, cell: PhotoCell, left: float) -> None:
-        document = self.document
-        width, height = self.get_image_size(cell)
-        if cell.image:
-            document.draw_image(cell.image, left, document.y, width, height)
-        else:
-            notice = document.source.labels["photo_unavailable"]
-            document.fill_box(left, document.y, width, height, colors.TILE, radius=4)
-            notice_left = left + (width - measure_text(notice, CAPTION)) / 2
-            document.draw_text(notice, CAPTION, notice_left, document.y + (height - CAPTION.line_height) / 2)
-        caption_blocks = [
-            TextBlock([cell.label], CAPTION_BOLD, left),
-            TextBlock(self.wrap_caption(cell), CAPTION, left + get_caption_indent(cell)),
-        ]
-        document.draw_blocks(caption_blocks, document.y + height + CAPTION_GAP)
-
-    def get_image_size(self, cell: PhotoCell) -> tuple[float, float]:
-        if cell.image is None:
-            return self.cell_width, MISSING_PHOTO_HEIGHT
-        max_height = self.cell_width * MAX_HEIGHT_RATIO
-        return fit_size(cell.image.width, cell.image.height, self.cell_width, max_height)
-
-    def get_row_height(self, row: list[PhotoCell]) -> float:
-        return CAPTION_GAP + max(
-            self.get_image_size(cell)[1] + max(len(self.wrap_caption(cell)), 1) * CAPTION.line_height
-            for cell in row
-        )
+    def get_cell_width(self, cell: PhotoCell) -> float:
+        return self.image_height * cell.aspect_ratio
 
     def wrap_caption(self, cell: PhotoCell) -> list[str]:
         """Return the comment's lines, or none where they exceed `MAX_CAPTION_LINE_COUNT`."""
-        lines = wrap_text(cell.comment, CAPTION, self.cell_width - get_caption_indent(cell))
+        lines = wrap_text(cell.comment, CAPTION, self.get_cell_width(cell) - cell.caption_indent)
         return lines if len(lines) <= MAX_CAPTION_LINE_COUNT else []
 
 
-def get_caption_indent(cell: PhotoCell) -> float:
-    return measure_text(f"{cell.label}  ", CAPTION_BOLD)
+def arrange_photos(cells: list[PhotoCell], width: float) -> list[PhotoRow]:
+    """Fill each row of `width` with as many photos as stay at least `MIN_ROW_HEIGHT` high."""
+
+    def get_filling_height(row_cells: list[PhotoCell]) -> float:
+        return (width - PHOTO_GAP * (len(row_cells) - 1)) / sum(cell.aspect_ratio for cell in row_cells)
+
+    groups: list[list[PhotoCell]] = []
+    for cell in cells:
+        if groups and get_filling_height([*groups[-1], cell]) >= MIN_ROW_HEIGHT:
+            groups[-1].append(cell)
+        else:
+            groups.append([cell])
+    return [PhotoRow(group, min(get_filling_height(group), MAX_ROW_HEIGHT)) for group in groups]
+
+
+def write_photo_row(document: Document, row: PhotoRow) -> None:
+    document.reserve_height(row.height)
+    left = document.left
+    for cell in row.cells:
+        draw_photo(document, cell, left, row.get_cell_width(cell), row.image_height)
+        caption_blocks = [
+            TextBlock([cell.label], CAPTION_BOLD, left),
+            TextBlock(row.wrap_caption(cell), CAPTION, left + cell.caption_indent),
+        ]
+        document.draw_blocks(caption_blocks, document.y + row.image_height + CAPTION_GAP)
+        left += row.get_cell_width(cell) + PHOTO_GAP
+    document.y += row.height + PHOTO_GAP
+    for cell in row.cells:
+        if cell.comment.strip() and not row.wrap_caption(cell):
+            document.write_paragraph(f"{cell.label} {cell.comment}", CAPTION)
+            document.y += PHOTO_GAP
+
+
+def draw_photo(document: Document, cell: PhotoCell, left: float, width: float, height: float) -> None:
+    if cell.image:
+        size = fit_size(cell.image.width, cell.image.height, width, height)
+        document.draw_image(cell.image, left, document.y, *size)
+    else:
+        notice = document.source.labels["photo_unavailable"]
+        document.fill_box(left, document.y, width, height, colors.TILE, radius=4)
+        notice_left = left + (width - measure_text(notice, CAPTION)) / 2
+        document.draw_text(notice, CAPTION, notice_left, document.y + (height - CAPTION.line_height) / 2)

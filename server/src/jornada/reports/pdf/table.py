@@ -8,11 +8,11 @@ from jornada.reports.pdf.document import Document, TextBlock
 from jornada.reports.pdf.text import TextStyle, measure_text, wrap_text
 
 # Tried in order, until the columns fit the page.
-FONT_SIZES = (8.5, 8, 7.5, 7, 6.5, 6)
+FONT_SIZES = (9, 8.5, 8)
 # In multiples of the font size.
 HORIZONTAL_PADDING = 0.7
 VERTICAL_PADDING = 0.65
-MIN_WRAPPED_WIDTH = 8
+MIN_WRAPPED_WIDTH = 6
 # Only the longest values of a column are measured.
 MEASURED_VALUE_COUNT = 20
 # A row with more lines continues on the next page instead of leaving a gap.
@@ -23,18 +23,19 @@ MAX_UNBROKEN_LINE_COUNT = 8
 class TableColumn:
     header: str
     # The share of spare width that the column takes. 0 for numbers and dates, which do not wrap.
-    weight: float = 0
-    is_right_aligned: bool = False
+    weight: float
+    is_right_aligned: bool
+    # Padded, in multiples of the font size. At its natural width no value wraps.
+    min_width: float
+    natural_width: float
 
 
 class Table:
-    def __init__(
-        self, document: Document, columns: Sequence[TableColumn], rows: Sequence[Sequence[str]]
-    ) -> None:
-        """Lay out `columns` to suit `rows`, which the caller then writes."""
+    def __init__(self, document: Document, columns: Sequence[TableColumn]) -> None:
         self.document = document
         self.columns = columns
-        font_size, self.widths = choose_layout(columns, rows, document.width)
+        font_size = find_font_size(columns, document.width) or FONT_SIZES[-1]
+        self.widths = [width * font_size for width in distribute_width(columns, document.width / font_size)]
         self.header_color = document.source.design.header_color
         self.style = TextStyle(font_size)
         self.bold_style = TextStyle(font_size, is_bold=True)
@@ -47,11 +48,16 @@ class Table:
         self.document.reserve_height(self.get_row_height(count_lines(blocks)) + self.get_row_height(2))
         self.draw_row(blocks, self.header_color)
 
-    def write_row(self, cells: Sequence[str], flagged_indexes: Collection[int] = ()) -> None:
+    def write_row(
+        self, cells: Sequence[str], *, note: str = "", flagged_indexes: Collection[int] = ()
+    ) -> None:
+        """Write `cells`, and under them `note` across the table's width."""
         styles = [self.style] * len(cells)
         for index in flagged_indexes:
             styles[index] = replace(self.bold_style, color=colors.DANGER)
         blocks = self.build_blocks(cells, styles)
+        if note:
+            blocks.append(self.build_note_block(note, count_lines(blocks)))
         self.reserve_lines(min(count_lines(blocks), MAX_UNBROKEN_LINE_COUNT))
         while self.get_row_height(count_lines(blocks)) > self.document.remaining_height:
             text_height = self.document.remaining_height - 2 * self.vertical_padding
@@ -94,6 +100,11 @@ class Table:
             left += width
         return blocks
 
+    def build_note_block(self, note: str, cell_line_count: int) -> TextBlock:
+        style, padding = replace(self.style, color=colors.MUTED), self.horizontal_padding
+        lines = wrap_text(note, style, self.document.width - 2 * padding)
+        return TextBlock([""] * cell_line_count + lines, style, self.document.left + padding)
+
     def draw_row(self, blocks: list[TextBlock], fill_color: str | None = None) -> None:
         document = self.document
         height = self.get_row_height(count_lines(blocks))
@@ -109,42 +120,41 @@ def count_lines(blocks: Sequence[TextBlock]) -> int:
     return max([1, *(len(block.lines) for block in blocks)])
 
 
-def measure_column(header: str, values: Sequence[str]) -> tuple[float, float]:
-    """Return the unpadded widths of `header` and of the widest line in `values`, at font size 1."""
-    bold_style, style = TextStyle(1, is_bold=True), TextStyle(1)
+def create_column(
+    header: str, values: Sequence[str], weight: float = 0, is_right_aligned: bool = False
+) -> TableColumn:
     longest_values = sorted(values, key=len, reverse=True)[:MEASURED_VALUE_COUNT]
+    style = TextStyle(1)
     lines = (line for value in longest_values for line in wrap_text(value[:500], style, float("inf")))
-    # The allowance covers a flagged cell, which is bold.
+    # The allowances cover a flagged cell, which is bold, and rounding.
     value_width = max((measure_text(line, style) * 1.05 for line in lines), default=0)
-    return measure_text(header, bold_style) * 1.01, value_width
+    header_width = measure_text(header, TextStyle(1, is_bold=True)) * 1.01
+    min_value_width = min(value_width, MIN_WRAPPED_WIDTH + 2 * weight) if weight else value_width
+    return TableColumn(
+        header,
+        weight,
+        is_right_aligned,
+        min_width=max(header_width, min_value_width) + 2 * HORIZONTAL_PADDING,
+        natural_width=max(header_width, value_width) + 2 * HORIZONTAL_PADDING,
+    )
 
 
-def choose_layout(
-    columns: Sequence[TableColumn], rows: Sequence[Sequence[str]], table_width: float
-) -> tuple[float, list[float]]:
-    """Return the largest font size at which `columns` fit `table_width`, and the column widths."""
-    min_widths, natural_widths = [], []
-    for index, column in enumerate(columns):
-        header_width, value_width = measure_column(column.header, [row[index] for row in rows])
-        min_value_width = min(value_width, MIN_WRAPPED_WIDTH) if column.weight else value_width
-        min_widths.append(max(header_width, min_value_width) + 2 * HORIZONTAL_PADDING)
-        natural_widths.append(max(header_width, value_width) + 2 * HORIZONTAL_PADDING)
-    font_size = next((size for size in FONT_SIZES if sum(min_widths) * size <= table_width), FONT_SIZES[-1])
-    weights = [column.weight for column in columns]
-    widths = distribute_width(min_widths, natural_widths, weights, table_width / font_size)
-    return font_size, [width * font_size for width in widths]
+def find_font_size(columns: Collection[TableColumn], table_width: float) -> float | None:
+    """Return the largest font size at which `columns` fit `table_width`, or None."""
+    min_width = sum(column.min_width for column in columns)
+    return next((size for size in FONT_SIZES if min_width * size <= table_width), None)
 
 
-def distribute_width(
-    min_widths: list[float], natural_widths: list[float], weights: list[float], total_width: float
-) -> list[float]:
+def distribute_width(columns: Sequence[TableColumn], total_width: float) -> list[float]:
     """Grow columns by weight up to their natural widths, then scale all of them to `total_width`."""
-    widths = list(min_widths)
-    for _ in widths:
-        growing_indexes = [index for index, width in enumerate(widths) if width < natural_widths[index]]
+    widths = [column.min_width for column in columns]
+    for _ in columns:
+        growing_columns = {
+            index: column for index, column in enumerate(columns) if widths[index] < column.natural_width
+        }
         spare_width = max(total_width - sum(widths), 0)
-        total_weight = sum(weights[index] for index in growing_indexes)
-        for index in growing_indexes:
-            share = spare_width * weights[index] / total_weight
-            widths[index] = min(widths[index] + share, natural_widths[index])
+        total_weight = sum(column.weight for column in growing_columns.values())
+        for index, column in growing_columns.items():
+            share = spare_width * column.weight / total_weight
+            widths[index] = min(widths[index] + share, column.natural_width)
     return [width * total_width / sum(widths) for width in widths]

@@ -9,14 +9,11 @@ from jornada.reports.pdf.details import has_details, write_details
 from jornada.reports.pdf.document import Document
 from jornada.reports.pdf.overview import write_entry_table, write_heading, write_stock_table, write_summary
 from jornada.reports.pdf.photos import prepare_photos
-from jornada.reports.pdf.text import SECTION_TITLE
 from jornada.reports.source import ReportSource
 from jornada.reports.totals import Totals
 
 # Pillow and the file store release the GIL.
 PHOTO_THREAD_COUNT = 4
-# The details start on the table's last page if the first entry's opening is sure to fit there.
-MIN_DETAILS_HEIGHT = 420
 
 
 def write_pdf(source: ReportSource, output_path: Path) -> None:
@@ -25,8 +22,9 @@ def write_pdf(source: ReportSource, output_path: Path) -> None:
     columns = list_pdf_columns(source, entries)
     detailed_entries = [entry for entry in entries if has_details(source, entry, columns)]
     totals = Totals()
-    for entry in entries:
-        totals.add_money(entry.content["money"])
+    if source.design.shows_money:
+        for entry in entries:
+            totals.add_money(entry.content["money"])
     step_numbers = count(1)
 
     def complete_step() -> None:
@@ -38,19 +36,7 @@ def write_pdf(source: ReportSource, output_path: Path) -> None:
         write_summary(document, entries, totals.list_totals())
         write_entry_table(document, columns, entries, totals.list_totals(), complete_step)
         write_stock_table(document)
-        if detailed_entries:
-            write_details_title(document)
         for index, entry in enumerate(detailed_entries):
             write_details(document, entry, photo_files, is_first=index == 0)
             complete_step()
     document.save()
-
-
-def write_details_title(document: Document) -> None:
-    title = document.source.labels["details"]
-    document.y += 24
-    document.reserve_height(MIN_DETAILS_HEIGHT)
-    document.add_bookmark(title)
-    document.write_paragraph(title, SECTION_TITLE)
-    document.draw_rule(document.y + 3, document.source.design.header_color, thickness=1.2)
-    document.y += 14
