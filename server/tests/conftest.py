@@ -6,6 +6,7 @@ from sqlalchemy import make_url
 
 from jornada.app import create_app
 from jornada.metadata import metadata
+from jornada.operations.logs import configure_logging
 from jornada_dev.databases import drop_database, prepare_database
 from jornada_dev.environment import create_services, create_settings
 from tests.support.server import Server
@@ -24,6 +25,7 @@ def settings():
 
 @pytest.fixture(scope="session")
 def client(settings, tmp_path_factory):
+    configure_logging(settings)
     app = create_app(settings, create_services(settings, tmp_path_factory.mktemp("data")))
     with TestClient(app) as test_client:
         yield test_client
@@ -39,7 +41,7 @@ def server(client, settings, tmp_path):
     with runtime.engine.begin() as connection:
         for table in reversed(metadata.sorted_tables):
             connection.execute(table.delete())
-    return Server(client)
+    return Server(client, runtime)
 
 
 @pytest.fixture

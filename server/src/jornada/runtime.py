@@ -46,6 +46,8 @@ def create_celery(settings: Settings) -> Celery:
     celery.conf.update(
         task_ignore_result=True,
         task_publish_retry=False,
+        worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
         worker_prefetch_multiplier=1,
         broker_connection_max_retries=None,
         broker_transport_options={

@@ -9,9 +9,9 @@ from tests.support.changes import build_create_entry, build_create_logbook, crea
 
 
 class Server:
-    def __init__(self, client):
+    def __init__(self, client, runtime):
         self.client = client
-        self.runtime = client.app.state.runtime
+        self.runtime = runtime
 
     def sign_in(self, display_name="Sam Ortiz", email=None):
         result = accounts.sign_in_user(self.runtime, email or f"{create_id()}@example.com", display_name)

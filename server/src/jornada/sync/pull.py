@@ -108,7 +108,7 @@ def build_page_query(access: Access) -> Executable:
 
 def select_changes(
     access: Access, record_type: str, model: type[SyncedRow], readable_records: Select[Any]
-) -> Select[Any]:
+) -> Select[str, str, int]:
     changed_rows = readable_records.where(
         model.workspace_id == access.workspace_id, model.changed_at > bindparam("since")
     )
