@@ -43,6 +43,17 @@ export async function isEntryLocked(
   return rows.length > 0;
 }
 
+export async function listSignatureEntryIds(
+  reader: SqlReader,
+  workspaceId: string,
+): Promise<Set<string>> {
+  const rows = await reader.query<{ entry_id: string }>(
+    `SELECT entry_id FROM signatures WHERE workspace_id = ? AND state IN ('requested', 'signed')`,
+    [workspaceId],
+  );
+  return new Set(rows.map(row => row.entry_id));
+}
+
 export async function countOpenRequests(
   reader: SqlReader,
   workspaceId: string,

@@ -3,34 +3,48 @@ import isEqual from 'fast-deep-equal';
 
 import type { Entry, EntryContent, Signature } from '../../api/types';
 
-export type SignatureStatus = Signature['state'] | 'outdated' | 'void';
+export type SignatureStatus = Signature['state'] | 'outdated' | 'void' | 'rejected';
+
+type Version = Pick<Entry, 'version_id' | 'content'>;
 
 /** Reduces tags to their IDs: two devices can spell one tag with different case or accents. */
 function getComparableContent(content: EntryContent) {
   return { ...content, tags: content.tags.map(tag => tag.id).sort() };
 }
 
-/**
- * Returns whether the signer saw exactly the current version of `entry`. Equal version IDs are not
- * enough: the server can merge another edit into the signer's own version.
- */
-export function isSignatureCurrent(
-  signature: Pick<Signature, 'version_id' | 'snapshot'>,
-  entry: Pick<Entry, 'version_id' | 'content'>,
-): boolean {
+/** Equal IDs are not enough: the server can merge another edit into a device's own version. */
+export function isSameVersion(first: Version, second: Version): boolean {
   return (
-    signature.snapshot !== null &&
-    signature.version_id === entry.version_id &&
-    isEqual(getComparableContent(signature.snapshot), getComparableContent(entry.content))
+    first.version_id === second.version_id &&
+    isEqual(getComparableContent(first.content), getComparableContent(second.content))
   );
 }
 
-export function getSignatureStatus(signature: Signature, entry: Entry): SignatureStatus {
+/** Returns whether the signer saw exactly the current version of `entry`. */
+export function isSignatureCurrent(
+  { version_id, snapshot }: Pick<Signature, 'version_id' | 'snapshot'>,
+  entry: Version,
+): boolean {
+  return (
+    version_id !== null &&
+    snapshot !== null &&
+    isSameVersion({ version_id, content: snapshot }, entry)
+  );
+}
+
+/** `rejected` is a change of this device that the server refused, so it approves nothing. */
+export function getSignatureStatus(
+  signature: Signature & { syncState?: string },
+  entry: Entry,
+): SignatureStatus {
+  if (signature.syncState === 'rejected') {
+    return 'rejected';
+  }
+  if (entry.deleted_at !== null && signature.state !== 'declined') {
+    return 'void';
+  }
   if (signature.state !== 'signed') {
     return signature.state;
-  }
-  if (entry.deleted_at !== null) {
-    return 'void';
   }
   return isSignatureCurrent(signature, entry) ? 'signed' : 'outdated';
 }

@@ -18,6 +18,7 @@ from jornada.signatures.schemas import (
     SignEntry,
 )
 from jornada.signatures.validity import compute_snapshot_sha256, is_signature_current
+from jornada.sync.missing_records import build_missing_record_error
 from jornada.workspaces.access import WriteContext, load_team_access
 
 
@@ -156,10 +157,11 @@ def require_signer(context: WriteContext, entry: Entry, signer_id: UUID) -> None
 
 def load_entry(context: WriteContext, entry_id: UUID) -> Entry:
     entry = context.session.get(Entry, (context.access.workspace_id, entry_id))
-    if entry is not None:
-        context.access.require_logbook(entry.logbook_id)
-    if entry is None or entry.deleted_at is not None:
-        raise ApiError(ErrorCode.PARENT_DELETED, f"Entry {entry_id} is deleted or does not exist.")
+    if entry is None:
+        raise build_missing_record_error(context, entry_id)
+    context.access.require_logbook(entry.logbook_id)
+    if entry.deleted_at is not None:
+        raise ApiError(ErrorCode.PARENT_DELETED, f"Entry {entry_id} is deleted.")
     return entry
 
 
