@@ -50,6 +50,8 @@ module.exports = {
       testEnvironment: 'node',
       roots: TEST_ROOTS,
       testMatch: ['**/*.test.ts'],
+      // These need PostgreSQL and Redis, and run with `npm run test:simulation`.
+      testPathIgnorePatterns: ['/test/simulation/'],
       transform: { '\\.[jt]sx?$': 'babel-jest' },
     },
     createPhoneProject('ios'),

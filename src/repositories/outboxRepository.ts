@@ -22,6 +22,11 @@ export interface OutboxItem {
   change: Change;
 }
 
+export interface NewOutboxItem extends OutboxItem {
+  /** The record as the user saved it. */
+  snapshot: RecordOf<EntityType> | null;
+}
+
 export interface StoredOutboxItem extends OutboxItem {
   sequence: number;
   /** The length of the change's JSON. */
@@ -61,7 +66,7 @@ function parseItem(row: OutboxRow): StoredOutboxItem {
 export function storeOutboxItems(
   transaction: Transaction,
   workspaceId: string,
-  items: (OutboxItem & { snapshot: RecordOf<EntityType> | null })[],
+  items: NewOutboxItem[],
 ): void {
   transaction.replaceRows(
     'outbox',

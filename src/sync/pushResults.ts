@@ -5,6 +5,8 @@ import { getDefinition } from '../repositories/definitions';
 import { storeDeletionNotice } from '../repositories/deletionNoticeRepository';
 import {
   deleteOutboxItems,
+  storeOutboxItems,
+  UNSENT_WORK_TOPIC,
   updateOutboxItem,
   type OutboxItem,
   type OutboxState,
@@ -13,6 +15,8 @@ import {
 import { reassignUploads } from '../repositories/uploadRepository';
 import { correctLocalVersion, deleteVersions } from '../repositories/versionRepository';
 import type { SyncContext } from './context';
+import { applyCorrection } from './corrections';
+import { stageItem } from './stageItem';
 import { WorkingSet, type RecordState } from './WorkingSet';
 
 export interface PushOutcome extends Pick<Schemas['ChangeResult'], 'status' | 'record'> {
@@ -82,6 +86,21 @@ function expectsUploads({ status, error, item: { change } }: PushOutcome): boole
   return isStored && Boolean(getDefinition(change.entity_type).listNewMedia?.(change).length);
 }
 
+/** The user may have corrected an invalid change before the server refused it. */
+function requeueIfCorrected(
+  transaction: Transaction,
+  scope: { userId: string; workspaceId: string },
+  state: RecordState,
+): void {
+  const correction = applyCorrection(transaction, state, scope.userId);
+  if (correction) {
+    storeOutboxItems(transaction, scope.workspaceId, [
+      stageItem(transaction, scope, state, correction),
+    ]);
+    transaction.notify(UNSENT_WORK_TOPIC);
+  }
+}
+
 export async function storeOutcomes(
   context: SyncContext,
   workspaceId: string,
@@ -113,6 +132,10 @@ export async function storeOutcomes(
       outcomes.filter(expectsUploads).map(({ item }) => item.change.change_id),
       null,
     );
+    for (const { item } of outcomes.filter(({ status }) => status === 422)) {
+      const state = workingSet.getState(item.change.entity_type, item.change.entity_id);
+      requeueIfCorrected(transaction, { userId: context.userId, workspaceId }, state);
+    }
     workingSet.save();
   });
 

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { TextInput } from 'react-native';
 
 import { createFakeAudio } from './fakeAudio';
+import { createFileStore } from './fileStore';
 import { openSqliteConnection } from './sqliteConnection';
 
 /** Skia runs on CanvasKit here, so its offscreen surfaces give real pixels. */
@@ -17,26 +18,6 @@ function createListenerSet() {
       return () => listeners.delete(listener);
     },
     emit: value => listeners.forEach(listener => listener(value)),
-  };
-}
-
-function createFileStore(temporaryFiles) {
-  const files = new Map();
-  function getBytes(source, name) {
-    if (!source.has(name)) {
-      throw new Error(`File ${name} does not exist.`);
-    }
-    return source.get(name);
-  }
-  return {
-    importFile: async (name, uri) => void files.set(name, getBytes(temporaryFiles, uri)),
-    writeBytes: async (name, bytes) => void files.set(name, bytes),
-    readBytes: async (name, range) =>
-      getBytes(files, name).slice(range?.offset, range && range.offset + range.length),
-    getSize: async name => files.get(name)?.length ?? null,
-    getUri: async name => (files.has(name) ? `file:///media/${name}` : null),
-    deleteFile: async name => void files.delete(name),
-    listFiles: async () => [...files].map(([name, bytes]) => ({ name, bytes: bytes.length })),
   };
 }
 

@@ -1,0 +1,3 @@
+export default function stopSharedBackend() {
+  return globalThis.backend.stop();
+}
