@@ -5,6 +5,7 @@ import type { SqlReader } from '../database/Database';
 import { predictSeries } from '../domain/tasks/prediction';
 import { isOpen } from '../domain/tasks/status';
 import { selectRecords, type Local } from './recordRepository';
+import { listWorkspaces } from './workspaceRepository';
 
 /** The tables whose writes can change what this module returns. */
 export const TASK_TABLES = ['tasks', 'entries', 'outbox'];
@@ -48,7 +49,8 @@ async function predictTasks({ database, workspace, userId }: TaskScope): Promise
     [workspace.id, userId],
   );
   const changeRows = await database.query<{ change: string }>(
-    "SELECT change FROM outbox WHERE workspace_id = ? AND entity_type = 'task' ORDER BY sequence",
+    `SELECT change FROM outbox
+     WHERE workspace_id = ? AND entity_type = 'task' AND state <> 'rejected' ORDER BY sequence`,
     [workspace.id],
   );
   if (entries.length === 0 && changeRows.length === 0) {
@@ -57,7 +59,7 @@ async function predictTasks({ database, workspace, userId }: TaskScope): Promise
   const affectedTasks = await selectRecords(
     database,
     'task',
-    `WHERE workspace_id = ? AND (sync_state = 'pending' OR id IN (SELECT entries.task_id FROM entries ${UNREFLECTED_ENTRIES}))`,
+    `WHERE workspace_id = ? AND (sync_state <> 'synced' OR id IN (SELECT entries.task_id FROM entries ${UNREFLECTED_ENTRIES}))`,
     [workspace.id, workspace.id, userId],
   );
   const changes = changeRows.map(row => JSON.parse(row.change) as ChangeOf<'task'>);
@@ -168,4 +170,28 @@ export function listProgressEntries(
     'WHERE task_id = ? AND workspace_id = ? AND is_deleted = 0 ORDER BY local_timestamp DESC',
     [taskId, workspace.id],
   );
+}
+
+/** Returns the workspace that holds the task, for a link that names none. */
+export async function findTaskWorkspaceId(reader: SqlReader, id: string): Promise<string | null> {
+  const [row] = await reader.query<{ workspace_id: string }>(
+    'SELECT workspace_id FROM tasks WHERE id = ?',
+    [id],
+  );
+  return row?.workspace_id ?? null;
+}
+
+/** Returns the open tasks of `userId` in every workspace on the device. */
+export async function listAssignedTasks(database: SqlReader, userId: string): Promise<Task[]> {
+  const tasks: Task[] = [];
+  for (const workspace of await listWorkspaces(database)) {
+    const workspaceTasks = await selectTasks(
+      { database, workspace, userId },
+      "status IN ('open', 'in_progress') AND assignee_id = ?",
+      [userId],
+      task => isOpen(task) && task.assignee_id === userId,
+    );
+    tasks.push(...workspaceTasks);
+  }
+  return tasks;
 }

@@ -1,4 +1,4 @@
-import type { PhotoAttachment, Task } from '../api/types';
+import type { Attachment, Task } from '../api/types';
 import { createEmptyContent } from '../domain/entries/content';
 import { createOccurrence } from '../domain/entries/occurrence';
 import type { ChangeContext } from './context';
@@ -8,7 +8,7 @@ import { requireTaskAccess } from './tasks';
 export interface ProgressReport {
   percent: number;
   note?: string;
-  photos?: PhotoAttachment[];
+  photos?: Attachment[];
   /** Defaults to now. */
   occurredAt?: Date;
 }

@@ -86,39 +86,50 @@ function listProjectedDates(task: Task, weekDates: string[], now: Now): string[]
   );
 }
 
-/** Returns a row for each of `assigneeIds`, in order, then one for any other assignee with work. */
+function createEmptyWeek(assigneeId: string | null): PersonWeek {
+  return { assigneeId, days: Array.from({ length: 7 }, () => []), overdueTasks: [] };
+}
+
+/** Returns the week of each assignee who has work in it, or overdue work. */
 export function buildWeek(
   tasks: Task[],
-  assigneeIds: string[],
   weekStart: string,
   now: Now,
-): PersonWeek[] {
+): Map<string | null, PersonWeek> {
   const weekDates = listWeekDates(weekStart);
-  const rows = new Map<string | null, PersonWeek>();
-  function getRow(assigneeId: string | null): PersonWeek {
-    const row = rows.get(assigneeId) ?? {
-      assigneeId,
-      days: weekDates.map(() => []),
-      overdueTasks: [],
-    };
-    rows.set(assigneeId, row);
-    return row;
+  const weeks = new Map<string | null, PersonWeek>();
+  function getWeek(assigneeId: string | null): PersonWeek {
+    const week = weeks.get(assigneeId) ?? createEmptyWeek(assigneeId);
+    weeks.set(assigneeId, week);
+    return week;
   }
   function addItem(date: string, item: AgendaItem): void {
     if (weekDates.includes(date)) {
-      getRow(item.task.assignee_id).days[weekDates.indexOf(date)]?.push(item);
+      getWeek(item.task.assignee_id).days[weekDates.indexOf(date)]?.push(item);
     }
   }
 
-  assigneeIds.forEach(getRow);
-  for (const task of tasks.filter(({ status }) => status !== 'cancelled')) {
+  for (const task of tasks) {
     addItem(task.schedule.due_date, { task, isProjected: false });
-    listProjectedDates(task, weekDates, now).forEach(date =>
-      addItem(date, { task, isProjected: true }),
-    );
+    for (const date of listProjectedDates(task, weekDates, now)) {
+      addItem(date, { task, isProjected: true });
+    }
     if (isOverdue(task, now)) {
-      getRow(task.assignee_id).overdueTasks.push(task);
+      getWeek(task.assignee_id).overdueTasks.push(task);
     }
   }
-  return [...rows.values()];
+  return weeks;
+}
+
+/** Returns unassigned work first, then each of `memberIds`, also those who are free, then former members. */
+export function listWeekRows(
+  weeks: Map<string | null, PersonWeek>,
+  memberIds: string[],
+): PersonWeek[] {
+  const assigneeIds = new Set([...(weeks.has(null) ? [null] : []), ...memberIds, ...weeks.keys()]);
+  return [...assigneeIds].map(assigneeId => weeks.get(assigneeId) ?? createEmptyWeek(assigneeId));
+}
+
+export function countDayItems(rows: PersonWeek[], dayIndex: number): number {
+  return rows.reduce((count, row) => count + (row.days[dayIndex]?.length ?? 0), 0);
 }

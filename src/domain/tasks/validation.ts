@@ -23,9 +23,13 @@ export type TaskIssues = Partial<
   >
 >;
 
-const dateSchema = z.iso
-  .date('dateOutOfRange')
-  .refine(date => date >= EARLIEST_TASK_DATE && date <= LATEST_TASK_DATE, 'dateOutOfRange');
+export function isTaskDate(date: string): boolean {
+  return (
+    z.iso.date().safeParse(date).success && date >= EARLIEST_TASK_DATE && date <= LATEST_TASK_DATE
+  );
+}
+
+const dateSchema = z.string().refine(isTaskDate, 'dateOutOfRange');
 
 const taskSchema = z.object({
   title: z.string().trim().min(1, 'titleMissing').max(MAX_NAME_LENGTH, 'titleTooLong'),
