@@ -42,6 +42,15 @@ export function buildContent(overrides = {}) {
   };
 }
 
+export function buildEdits(entry, newValues) {
+  return Object.fromEntries(
+    Object.entries(newValues).map(([name, value]) => [
+      name,
+      { base_value: entry.content[name], new_value: value },
+    ]),
+  );
+}
+
 export class ApiUser {
   /** The workspace that the methods act on. */
   workspace = null;
@@ -99,8 +108,8 @@ export class ApiUser {
     return member;
   }
 
-  /** Pushes one change that must succeed, and returns its server copy. */
-  async applyChange(entityType, operation, fields = {}, entityId = randomUUID()) {
+  /** Returns the change's result, whatever its status. */
+  async pushChange(entityType, operation, fields = {}, entityId = randomUUID()) {
     const change = {
       change_id: randomUUID(),
       entity_type: entityType,
@@ -114,8 +123,14 @@ export class ApiUser {
       workspace_id: this.workspace.id,
       changes: [change],
     });
-    expect(results[0].error).toBeNull();
-    return results[0].record;
+    return results[0];
+  }
+
+  /** Pushes one change that must succeed, and returns its server copy. */
+  async applyChange(...change) {
+    const { error, record } = await this.pushChange(...change);
+    expect(error).toBeNull();
+    return record;
   }
 
   async pullRecords(entityType) {
@@ -136,10 +151,6 @@ export class ApiUser {
 
   /** Edits the server copy `entry`. */
   updateEntry(entry, newValues) {
-    const edits = Object.entries(newValues).map(([name, value]) => [
-      name,
-      { base_value: entry.content[name], new_value: value },
-    ]);
-    return this.applyChange('entry', 'update_entry', Object.fromEntries(edits), entry.id);
+    return this.applyChange('entry', 'update_entry', buildEdits(entry, newValues), entry.id);
   }
 }

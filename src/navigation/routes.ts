@@ -24,7 +24,7 @@ export type TabParams = {
 
 export type RootParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
-  WorkspacePicker: undefined;
+  WorkspacePicker: { invitationId?: string } | undefined;
   NewWorkspace: undefined;
 } & BillingParams &
   EntriesParams &

@@ -10,7 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLogbookStatistics } from '../../hooks/useEntries';
 import { useRecords } from '../../hooks/useLocalQuery';
+import { formatCount } from '../../i18n/format';
 import { TABS } from '../../navigation/tabs';
 import { useWorkspace } from '../../store/contexts';
 import { createStyles, radius, sizes, spacing, useIsWide } from '../../theme';
@@ -21,6 +23,7 @@ import { SyncBadge } from '../sync/SyncBadge';
 import { OpenTaskCount } from '../tasks/OpenTaskCount';
 import { Avatar, Icon, Row, Stack, Text, Touchable, type IconName } from '../ui';
 import { WorkspaceLogo } from '../workspaces/WorkspaceLogo';
+import { InvitationDot } from './InvitationDot';
 
 interface SidebarItemProps {
   icon: IconName;
@@ -60,6 +63,7 @@ function Sidebar({ state, dispatch }: SidebarProps) {
   const insets = useSafeAreaInsets();
   const { workspace, user } = useWorkspace();
   const { data: logbooks = [] } = useRecords('logbook');
+  const { data: statistics } = useLogbookStatistics();
   const activeLogbooks = logbooks
     .filter(logbook => !logbook.archived)
     .sort((first, second) => first.name.localeCompare(second.name));
@@ -96,6 +100,7 @@ function Sidebar({ state, dispatch }: SidebarProps) {
             {t(`common.plans.${getCurrentPlan(workspace)}`)}
           </Text>
         </Stack>
+        <InvitationDot />
         <Icon name="chevron-down" size={16} />
       </Touchable>
       <ScrollView contentContainerStyle={styles.items}>
@@ -122,7 +127,11 @@ function Sidebar({ state, dispatch }: SidebarProps) {
             label={logbook.name}
             isActive={logbook.id === openLogbookId}
             onPress={() => openOverHome('EntryList', { logbookId: logbook.id })}
-          />
+          >
+            <Text variant="captionStrong" color="muted" isNumeric style={styles.count}>
+              {formatCount(statistics?.[logbook.id]?.entryCount ?? 0)}
+            </Text>
+          </SidebarItem>
         ))}
       </ScrollView>
       <Stack gap="none" style={styles.footer}>
@@ -158,6 +167,7 @@ export function SidebarLayout({ children, ...sidebar }: SidebarProps & { childre
 const useStyles = createStyles(colors => ({
   layout: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1, minWidth: 0 },
+  count: { flexShrink: 0 },
   sidebar: {
     width: sizes.sidebarWidth,
     backgroundColor: colors.surface,

@@ -9,6 +9,7 @@ import { InboxButton } from '../activity/InboxButton';
 import { OfflineStrip } from '../sync/OfflineStrip';
 import { SyncBadge } from '../sync/SyncBadge';
 import { Header, HeaderSurface, Icon, Row, Stack, Text, Touchable } from '../ui';
+import { InvitationDot } from './InvitationDot';
 
 interface TabHeaderProps {
   title: string;
@@ -42,6 +43,7 @@ export function TabHeader({ title, wideActions }: TabHeaderProps) {
                   {workspace.name}
                 </Text>
                 <Icon name="chevron-down" size={15} />
+                <InvitationDot />
               </Touchable>
               <Row gap="none">
                 <SyncBadge />

@@ -2,6 +2,7 @@ export const en = {
   title: 'Workspaces',
   yours: 'Your workspaces',
   current: 'Open now',
+  hasInvitation: 'You have an invitation',
   switchFrom: '{{name}}: switch workspace',
   offline: 'You’re offline. These are the workspaces on this device.',
   empty: {
@@ -28,6 +29,7 @@ export const es: typeof en = {
   title: 'Espacios',
   yours: 'Tus espacios',
   current: 'Abierto ahora',
+  hasInvitation: 'Tienes una invitación',
   switchFrom: '{{name}}: cambiar de espacio',
   offline: 'Sin conexión. Estos son los espacios de este dispositivo.',
   empty: {

@@ -57,7 +57,7 @@ function WorkspaceRow({ workspace }: { workspace: Workspace }) {
   );
 }
 
-export function WorkspacePickerScreen({ navigation }: ScreenProps<'WorkspacePicker'>) {
+export function WorkspacePickerScreen({ navigation, route }: ScreenProps<'WorkspacePicker'>) {
   const { t } = useTranslation();
   const { user, workspaces, currentWorkspace } = useAccount();
   const isOnline = useSyncStatus(status => status.isOnline);
@@ -93,7 +93,7 @@ export function WorkspacePickerScreen({ navigation }: ScreenProps<'WorkspacePick
     >
       <ScrollContent refreshControl={<RefreshControl {...pullToSync} />}>
         {!isOnline && <OfflineNotice message={t('workspaces.offline')} />}
-        <ReceivedInvitations />
+        <ReceivedInvitations linkedInvitationId={route.params?.invitationId} />
         <OrphanedWork />
         {workspaces.length > 0 && (
           <Section title={t('workspaces.yours')}>
