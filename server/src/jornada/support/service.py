@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import distinct_on, insert
 from sqlalchemy.orm import Session, aliased
 
 from jornada.auth.models import User
@@ -53,7 +53,7 @@ def list_conversations(session: Session, caller_id: UUID) -> list[SupportConvers
     last_message = aliased(
         SupportMessage,
         select(SupportMessage)
-        .distinct(SupportMessage.user_id)
+        .ext(distinct_on(SupportMessage.user_id))
         .order_by(SupportMessage.user_id, SupportMessage.created_at.desc())
         .subquery(),
     )
