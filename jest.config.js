@@ -7,6 +7,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@formatjs',
+  '@notifee',
   '@shopify',
   'expo[^/]*',
   'standard-navigation',

@@ -78,8 +78,19 @@ export interface PhotoAdapter {
   ): Promise<PreparedImage>;
 }
 
+export interface Download {
+  url: string;
+  headers: Record<string, string>;
+  name: string;
+  mime: string;
+  onProgress: (receivedBytes: number) => void;
+}
+
 export interface DocumentAdapter {
   pickFiles(options: { allowsMultiple: boolean }): Promise<PickedFile[]>;
+  readFile(file: PickedFile): Promise<Uint8Array>;
+  /** Like `shareFile`, for a file that may not fit in memory. */
+  shareDownload(download: Download): Promise<void>;
   /** Offers the file to other apps under `name`. A browser downloads it. */
   shareFile(file: { name: string; mime: string; bytes: Uint8Array }): Promise<void>;
   /** Returns `copied` where the text went to the clipboard, for want of a share sheet. */

@@ -90,6 +90,8 @@ export function createFakePlatform() {
     },
     documents: {
       pickFiles: jest.fn(async () => [device.createPickedFile('plan.pdf', 'application/pdf')]),
+      readFile: async file => temporaryFiles.get(file.uri),
+      shareDownload: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),
       shareText: jest.fn(async () => 'shared'),
     },

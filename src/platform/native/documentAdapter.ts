@@ -6,19 +6,21 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import Share from 'react-native-share';
+import Share, { type ShareOptions } from 'react-native-share';
 
 import { AppError } from '../../domain/errors';
 import { MAX_FILE_BYTES } from '../../domain/limits';
 import type { DocumentAdapter, PickedFile } from '../types';
 import { deleteIfPresent } from './fileStore';
-import { isDiskFull, toWriteError } from './storageErrors';
+import { waitForSheetDismissal } from './presentation';
+import { getErrorMessage, isDiskFull, toWriteError } from './storageErrors';
 
 function toSafeFileName(name: string): string {
   return name.replace(/[/\\]/g, '-');
 }
 
 async function pickDocuments(allowsMultiple: boolean): Promise<DocumentPickerResponse[]> {
+  await waitForSheetDismissal();
   try {
     return await pick({ allowMultiSelection: allowsMultiple });
   } catch (error) {
@@ -62,9 +64,31 @@ function createSharedFile(name: string): File {
   return new File(directory, toSafeFileName(name));
 }
 
+async function openShareSheet(options: ShareOptions): Promise<void> {
+  await waitForSheetDismissal();
+  await Share.open({ ...options, failOnCancel: false });
+}
+
 export const documentAdapter: DocumentAdapter = {
   async pickFiles({ allowsMultiple }) {
     return Promise.all((await pickDocuments(allowsMultiple)).map(copyToCache));
+  },
+
+  readFile: file => new File(file.uri).bytes(),
+
+  async shareDownload({ url, headers, name, mime, onProgress }) {
+    const file = createSharedFile(name);
+    try {
+      await File.downloadFileAsync(url, file, {
+        headers,
+        onProgress: progress => onProgress(progress.bytesWritten),
+      });
+    } catch (error) {
+      const code = isDiskFull(error) ? 'device_storage_full' : 'network_unreachable';
+      deleteIfPresent(file);
+      throw new AppError(code, getErrorMessage(error));
+    }
+    await openShareSheet({ url: file.uri, type: mime });
   },
 
   async shareFile({ name, mime, bytes }) {
@@ -74,11 +98,11 @@ export const documentAdapter: DocumentAdapter = {
     } catch (error) {
       throw toWriteError(error);
     }
-    await Share.open({ url: file.uri, type: mime, failOnCancel: false });
+    await openShareSheet({ url: file.uri, type: mime });
   },
 
   async shareText(text) {
-    await Share.open({ message: text, failOnCancel: false });
+    await openShareSheet({ message: text });
     return 'shared';
   },
 };

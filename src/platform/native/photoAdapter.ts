@@ -9,6 +9,7 @@ import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import { AppError, type DeviceErrorCode } from '../../domain/errors';
 import type { PhotoAdapter, PickedFile } from '../types';
+import { waitForSheetDismissal } from './presentation';
 import { getErrorMessage, isDiskFull } from './storageErrors';
 
 const JPEG_QUALITY = 82;
@@ -45,6 +46,7 @@ function toPickedFiles(response: ImagePickerResponse, failureCode: DeviceErrorCo
 export const photoAdapter: PhotoAdapter = {
   async takePhoto() {
     await requireCameraPermission();
+    await waitForSheetDismissal();
     const response = await launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' });
     return toPickedFiles(response, 'camera_unavailable')[0] ?? null;
   },
@@ -54,6 +56,7 @@ export const photoAdapter: PhotoAdapter = {
     if (maxCount < 1) {
       return [];
     }
+    await waitForSheetDismissal();
     const response = await launchImageLibrary({ mediaType: 'photo', selectionLimit: maxCount });
     return toPickedFiles(response, 'image_unreadable').slice(0, maxCount);
   },

@@ -1,4 +1,4 @@
-import SQLite, { type ResultSet, type SQLiteDatabase } from 'react-native-sqlite-storage';
+import SQLite, { type SQLiteDatabase } from 'react-native-sqlite-storage';
 
 import type { SqlConnection, SqlStatement, SqlValue } from '../../database/connection';
 import { getErrorMessage, toWriteError } from './storageErrors';
@@ -6,17 +6,17 @@ import { getErrorMessage, toWriteError } from './storageErrors';
 /** On iOS, `default` is a directory that backups exclude. */
 const LOCATION = 'default';
 
+/** `readTransaction` sends no BEGIN and, unlike `executeSql`, fails once the database is closed. */
 function query<Row>(
   database: SQLiteDatabase,
   sql: string,
   parameters: SqlValue[] = [],
 ): Promise<Row[]> {
   return new Promise((resolve, reject) => {
-    database.executeSql(
-      sql,
-      parameters,
-      // The type definitions declare a leading transaction argument that the library does not pass.
-      result => resolve((result as unknown as ResultSet).rows.raw()),
+    database.readTransaction(
+      transaction => {
+        transaction.executeSql(sql, parameters, (_transaction, { rows }) => resolve(rows.raw()));
+      },
       error => reject(new Error(getErrorMessage(error))),
     );
   });

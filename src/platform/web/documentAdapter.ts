@@ -1,3 +1,6 @@
+import axios from 'axios';
+
+import { AppError } from '../../domain/errors';
 import type { DocumentAdapter, PickedFile } from '../types';
 import { INERT_MIME } from './fileStore';
 
@@ -33,15 +36,29 @@ export function chooseFiles(
   });
 }
 
+function saveBlob(name: string, content: BlobPart): void {
+  const href = URL.createObjectURL(new Blob([content], { type: INERT_MIME }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
+}
+
 export const documentAdapter: DocumentAdapter = {
   pickFiles: ({ allowsMultiple }) => chooseFiles({ multiple: allowsMultiple }),
-  async shareFile({ name, bytes }) {
-    const href = URL.createObjectURL(
-      new Blob([bytes as Uint8Array<ArrayBuffer>], { type: INERT_MIME }),
-    );
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
+  readFile: async file => new Uint8Array(await (await fetch(file.uri)).arrayBuffer()),
+  async shareDownload({ url, headers, name, onProgress }) {
+    // The browser keeps a large blob on disk.
+    const response = await axios
+      .get<Blob>(url, {
+        headers,
+        responseType: 'blob',
+        onDownloadProgress: event => onProgress(event.loaded),
+      })
+      .catch((error: Error) => {
+        throw new AppError('network_unreachable', error.message);
+      });
+    saveBlob(name, response.data);
   },
+  shareFile: async ({ name, bytes }) => saveBlob(name, bytes as Uint8Array<ArrayBuffer>),
   async shareText(text) {
     await navigator.clipboard.writeText(text);
     return 'copied';

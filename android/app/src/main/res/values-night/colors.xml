@@ -1,0 +1,3 @@
+<resources>
+    <color name="window_background">#11141D</color>
+</resources>
