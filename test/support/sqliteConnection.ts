@@ -8,21 +8,24 @@ import { bindLikeAndroid, requireOldestSyntax } from './oldestSqlite';
 export function openSqliteConnection(path = ':memory:') {
   const sqlite = new Sqlite(path);
   sqlite.pragma('journal_mode = WAL');
-  const checkedSql = new Set();
+  const statementsBySql = new Map();
 
-  function prepareStatement(sql, parameters) {
-    if (!checkedSql.has(sql)) {
+  function prepareStatement(sql) {
+    if (!statementsBySql.has(sql)) {
       requireOldestSyntax(sql);
-      checkedSql.add(sql);
+      statementsBySql.set(sql, sqlite.prepare(sql));
     }
-    return sqlite.prepare(sql).bind(bindLikeAndroid(sql, parameters));
+    return statementsBySql.get(sql);
   }
 
   const executeBatch = sqlite.transaction(statements => {
-    statements.forEach(({ sql, parameters }) => prepareStatement(sql, parameters).run());
+    statements.forEach(({ sql, parameters }) =>
+      prepareStatement(sql).run(bindLikeAndroid(sql, parameters)),
+    );
   });
   return {
-    query: async (sql, parameters = []) => prepareStatement(sql, parameters).all(),
+    query: async (sql, parameters = []) =>
+      prepareStatement(sql).all(bindLikeAndroid(sql, parameters)),
     executeBatch: async statements => executeBatch(statements),
     close: async () => void sqlite.close(),
   };

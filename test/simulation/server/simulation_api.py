@@ -17,14 +17,15 @@ def disable_idempotency():
 
 
 def make_cursor_skip_rows():
-    """Round a cursor up to the millisecond, which passes the other rows of that millisecond."""
+    """Move the cursor of each full page past the first row of the next page."""
     load_page = pull.load_page
 
-    def load_page_with_rounded_cursor(*arguments):
-        page = load_page(*arguments)
-        return page | {"next_since": str((int(page["next_since"]) // 1000 + 1) * 1000)}
+    def load_page_and_skip_a_row(session, access, *arguments):
+        page = load_page(session, access, *arguments)
+        next_row = session.execute(pull.build_page_query(access), {"since": int(page["next_since"])}).first()
+        return page | {"next_since": str(next_row.changed_at)} if next_row else page
 
-    pull.load_page = load_page_with_rounded_cursor
+    pull.load_page = load_page_and_skip_a_row
 
 
 DEFECTS = {"no_idempotency": disable_idempotency, "skipping_cursor": make_cursor_skip_rows}

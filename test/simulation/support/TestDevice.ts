@@ -18,6 +18,9 @@ import { openSqliteConnection } from '../../support/sqliteConnection';
 
 export const sendOverHttp = axios.getAdapter('http');
 
+/** What an operation of a killed process rejects with. */
+export class CrashError extends Error {}
+
 export function createNetworkError(config) {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 }
@@ -59,7 +62,7 @@ export class TestDevice {
     this.process = process;
     const whileAlive = operation => async argument => {
       if (this.process !== process) {
-        throw new Error('The process has been killed.');
+        throw new CrashError();
       }
       return operation(argument);
     };
