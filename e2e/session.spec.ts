@@ -1,5 +1,6 @@
 import { chromium } from '@playwright/test';
 
+import { ApiUser } from './support/api';
 import { findChromium } from './support/chromium';
 import {
   clickButton,
@@ -101,4 +102,20 @@ test('an entry is written with the keyboard alone', async ({ owner, openDevice }
   await expect
     .poll(() => owner.pullRecords('entry'))
     .toMatchObject([{ content: { title: 'Pruned the east rows' } }]);
+});
+
+test('a shared link opens its entry after the first choice of a workspace', async ({
+  owner,
+  openDevice,
+}) => {
+  const entry = await owner.createEntry(await owner.createLogbook(), { title: 'Rebar count' });
+  const page = await openDevice(
+    await ApiUser.signIn('Ana Ruiz', owner.email),
+    {},
+    `/entries/${entry.id}`,
+  );
+
+  await clickButton(page, /^Ribera Works/);
+
+  await expect(page.getByRole('heading', { name: 'Rebar count' })).toBeVisible();
 });

@@ -34,11 +34,15 @@ async function waitForFile(handle) {
   }
 }
 
+function finalizeStatements() {
+  statementsBySql.forEach(statement => statement.finalize());
+  statementsBySql.clear();
+}
+
 function prepareStatement(sql, parameters) {
   if (!statementsBySql.has(sql)) {
     if (statementsBySql.size === MAX_CACHED_STATEMENT_COUNT) {
-      statementsBySql.forEach(statement => statement.finalize());
-      statementsBySql.clear();
+      finalizeStatements();
     }
     statementsBySql.set(sql, database.prepare(sql));
   }
@@ -95,6 +99,7 @@ const operations = {
     }
   },
   close() {
+    finalizeStatements();
     database.close();
     pool.pauseVfs();
   },

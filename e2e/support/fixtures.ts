@@ -18,7 +18,11 @@ export function getContextOptions() {
 }
 
 /** Opens the app in `context`. With a `user`, it is signed in, and inside the user's workspace if any. */
-export async function openApp(context: BrowserContext, user: ApiUser | null): Promise<Page> {
+export async function openApp(
+  context: BrowserContext,
+  user: ApiUser | null,
+  path = '/',
+): Promise<Page> {
   await context.addInitScript(
     ({ apiUrl, session }) => {
       if (location.protocol === 'http:' && !localStorage.getItem('testApiUrl')) {
@@ -31,7 +35,7 @@ export async function openApp(context: BrowserContext, user: ApiUser | null): Pr
     { apiUrl: process.env.E2E_API_URL, session: user?.session },
   );
   const page = await context.newPage();
-  await page.goto('/');
+  await page.goto(path);
   if (user?.workspace) {
     await page.getByRole('button', { name: user.workspace.name }).first().click();
     await waitUntilSynced(page);
@@ -61,7 +65,7 @@ export function clickButton(page: Page, name: string | RegExp) {
 
 export const test = base.extend<{
   owner: ApiUser;
-  openDevice: (user: ApiUser | null, options?: object) => Promise<Page>;
+  openDevice: (user: ApiUser | null, options?: object, path?: string) => Promise<Page>;
 }>({
   // eslint-disable-next-line no-empty-pattern
   owner: async ({}, use) => use(await ApiUser.createOwner()),
@@ -73,7 +77,7 @@ export const test = base.extend<{
   openDevice: async ({ browser }, use) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
-    await use(async (user, options = {}) => {
+    await use(async (user, options = {}, path = '/') => {
       const context = await browser.newContext({
         ...getContextOptions(),
         serviceWorkers: 'block',
@@ -81,7 +85,7 @@ export const test = base.extend<{
       });
       context.on('weberror', webError => pageErrors.push(String(webError.error().stack)));
       contexts.push(context);
-      return openApp(context, user);
+      return openApp(context, user, path);
     });
     await Promise.all(contexts.map(context => context.close()));
     expect(pageErrors).toEqual([]);

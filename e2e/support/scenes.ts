@@ -10,8 +10,27 @@ import { expect, PHONE_VIEWPORT, test, WIDE_VIEWPORT } from './fixtures';
 const SETTLE_MS = 500;
 const SMALL_VIEWPORT = { width: 320, height: 640 };
 
-const LAYOUTS = { phone: PHONE_VIEWPORT, wide: WIDE_VIEWPORT, small: SMALL_VIEWPORT };
-const ALL_VARIANTS = ['phone-en', 'phone-es', 'wide-en', 'wide-es', 'small-es'];
+const LAYOUTS = {
+  phone: PHONE_VIEWPORT,
+  wide: WIDE_VIEWPORT,
+  small: SMALL_VIEWPORT,
+  large: PHONE_VIEWPORT,
+};
+const ALL_VARIANTS = ['phone-en', 'phone-es', 'wide-en', 'wide-es', 'small-es', 'large-en'];
+
+/** Runs in the page. A browser has no system text size, so this doubles each text as a phone would. */
+function doubleTextSize() {
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input')]
+    .filter(
+      element => !element.dataset.isDoubled && !element.closest('[aria-hidden=true], [role=tab]'),
+    )
+    .map(element => ({ element, fontSize: parseFloat(getComputedStyle(element).fontSize) }))
+    .filter(({ element }) => getComputedStyle(element).fontFamily !== 'Ionicons');
+  for (const { element, fontSize } of texts) {
+    element.dataset.isDoubled = 'true';
+    Object.assign(element.style, { fontSize: `${2 * fontSize}px`, lineHeight: '1.35' });
+  }
+}
 
 async function checkAccessibility(page: Page, name: string) {
   const { violations } = await new AxeBuilder({ page })
@@ -54,11 +73,15 @@ export function defineScenes(area: string, walkThrough) {
           for (const colorScheme of ['dark', 'light'] as const) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(SETTLE_MS);
+            if (layout === 'large') {
+              await page.evaluate(doubleTextSize);
+              await page.waitForTimeout(SETTLE_MS);
+            }
             await page.screenshot({
               path: `output/screenshots/${area}-${name}-${variant}-${colorScheme}.png`,
             });
             // Texts differ by language, but roles and colours do not.
-            if (language === 'en') {
+            if (language === 'en' && layout !== 'large') {
               await checkAccessibility(page, `${area}-${name}-${colorScheme}`);
             }
           }

@@ -20,6 +20,7 @@ import {
   type WorkspaceScope,
 } from '../store/contexts';
 import { createQueryClient, refreshQueriesOnWrite } from '../store/queryClient';
+import { getLaunchPath } from './linking';
 import { RootNavigator } from './RootNavigator';
 
 interface AccountRootProps {
@@ -52,7 +53,7 @@ export function AccountRoot({ user, account }: AccountRootProps) {
 function WorkspaceSwitch({ user, account }: AccountRootProps) {
   const platform = usePlatform();
   // Each selection starts a new navigator, at its path.
-  const [selection, setSelection] = useState<{ count: number; path?: string }>({ count: 0 });
+  const [selection, setSelection] = useState({ count: 0, path: '/' });
   const { data } = useQuery({
     queryKey: ['workspaces'],
     queryFn: async () => ({
@@ -73,9 +74,11 @@ function WorkspaceSwitch({ user, account }: AccountRootProps) {
         workspaces: data.workspaces,
         currentWorkspace:
           data.workspaces.find(workspace => workspace.id === data.currentId) ?? null,
-        async selectWorkspace(workspaceId, path = '/') {
+        async selectWorkspace(workspaceId, path) {
+          // A link that was opened before the first sign-in is followed once there is a workspace.
+          const defaultPath = data.currentId === null ? await getLaunchPath() : '/';
           await setCurrentWorkspaceId(account.database, workspaceId);
-          setSelection(({ count }) => ({ count: count + 1, path }));
+          setSelection(({ count }) => ({ count: count + 1, path: path ?? defaultPath }));
         },
       },
     [account, data, platform, user],
@@ -87,6 +90,13 @@ function WorkspaceSwitch({ user, account }: AccountRootProps) {
       : null;
   }, [accountScope]);
 
+  // Only the first navigator reads the URL. A later one would find its predecessor's there.
+  const navigatorKey = `${workspaceScope?.workspace.id}:${selection.count}`;
+  const [firstNavigatorKey, setFirstNavigatorKey] = useState<string>();
+  if (accountScope && firstNavigatorKey === undefined) {
+    setFirstNavigatorKey(navigatorKey);
+  }
+
   if (!accountScope) {
     return null;
   }
@@ -95,8 +105,8 @@ function WorkspaceSwitch({ user, account }: AccountRootProps) {
       <WorkspaceContext value={workspaceScope}>
         {user.display_name ? (
           <RootNavigator
-            key={`${workspaceScope?.workspace.id}:${selection.count}`}
-            initialPath={selection.path}
+            key={navigatorKey}
+            initialPath={navigatorKey === firstNavigatorKey ? undefined : selection.path}
           />
         ) : (
           <NameScreen />

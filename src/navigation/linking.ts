@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import { WORKSPACE_ROUTES, type RootParams } from './routes';
 
@@ -28,3 +29,12 @@ export const WORKSPACE_LINKING_CONFIG: LinkingConfig = {
     ),
   },
 };
+
+const URL_ORIGIN = /^(https?:\/\/[^/]+|jornada:\/)/;
+const PICKER_PATH = /^\/(workspaces|invitations)/;
+
+/** Returns the path in a workspace that the app was opened at, or `/`. */
+export async function getLaunchPath(): Promise<string> {
+  const path = (await Linking.getInitialURL())?.replace(URL_ORIGIN, '');
+  return path && !PICKER_PATH.test(path) ? path : '/';
+}

@@ -33,7 +33,7 @@ export function NewWorkspaceScreen() {
       await sync.addWorkspace(
         await api.request('post', '/workspaces', { body: { id: workspaceId, ...settings } }),
       );
-      await selectWorkspace(workspaceId);
+      await selectWorkspace(workspaceId, '/');
     },
     { showsErrorInline: true },
   );
