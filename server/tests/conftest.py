@@ -9,6 +9,7 @@ from jornada.metadata import metadata
 from jornada.operations.logs import configure_logging
 from jornada_dev.databases import drop_database, prepare_database
 from jornada_dev.environment import create_services, create_settings
+from tests.support.deployment import Deployment
 from tests.support.server import Server
 
 
@@ -53,3 +54,10 @@ def owner(server):
 @pytest.fixture
 def logbook_id(owner):
     return owner.create_logbook()
+
+
+@pytest.fixture
+def deployment(server, settings, tmp_path):
+    """Starts production processes on the empty database of `server`."""
+    with Deployment(tmp_path, settings.database_url) as started_deployment:
+        yield started_deployment

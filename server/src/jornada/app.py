@@ -1,5 +1,7 @@
 """The FastAPI application."""
 
+import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -30,6 +32,7 @@ from jornada.search.router import router as search_router
 from jornada.services import Services
 from jornada.settings import Settings
 from jornada.support.router import router as support_router
+from jornada.sync.router import MAX_CONCURRENT_PULL_COUNT
 from jornada.sync.router import router as sync_router
 from jornada.team.router import router as team_router
 from jornada.transcription.router import router as transcription_router
@@ -57,6 +60,8 @@ ROUTERS = (
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # The objects of start-up never become garbage. Scanning them would pause each large push.
+    gc.freeze()
     async with app.state.event_hub.run_in_background():
         yield
     app.state.runtime.close()
@@ -85,6 +90,7 @@ def create_routes() -> FastAPI:
 def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_routes()
     app.state.runtime = Runtime(settings, services)
+    app.state.pull_semaphore = asyncio.Semaphore(MAX_CONCURRENT_PULL_COUNT)
     app.state.event_hub = EventHub(settings)
     # The middleware that is added last sees a request first.
     app.add_middleware(BodyLimitMiddleware)

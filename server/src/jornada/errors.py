@@ -2,6 +2,7 @@
 
 from enum import StrEnum
 from typing import Self
+from uuid import UUID
 
 from pydantic import JsonValue
 
@@ -103,3 +104,8 @@ class ApiError(Exception):
         super().__init__(message)
         self.code = code
         self.body = ErrorBody(code=code, message=message, details=details)
+
+
+def build_membership_error(workspace_id: UUID) -> ApiError:
+    """A workspace that does not exist gets the same answer, so its ID reveals nothing."""
+    return ApiError(ErrorCode.NOT_A_MEMBER, f"The caller is not a member of workspace {workspace_id}.")

@@ -1,8 +1,9 @@
 """A workspace's plan, its usage, and the limits of the free tier."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, Uuid, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from jornada.database import get_current_time
@@ -28,23 +29,31 @@ def get_plan(workspace: Workspace) -> Plan:
     return "free"
 
 
-def load_usage(session: Session, workspace_id: UUID) -> PlanUsage:
+@cache
+def build_usage_query() -> Select[int, int, int]:
+    """Every pull runs this statement, so it is built once."""
+    workspace_id = bindparam("workspace_id", type_=Uuid)
     logbook_count = select(func.count()).where(Logbook.workspace_id == workspace_id)
     member_count = select(func.count()).where(
         Member.workspace_id == workspace_id, Member.status == "active", Member.role != "owner"
     )
     invitation_count = select(func.count()).where(
-        Invitation.workspace_id == workspace_id, Invitation.expires_at > get_current_time()
+        Invitation.workspace_id == workspace_id, Invitation.expires_at > func.now()
     )
     media_bytes = select(func.coalesce(func.sum(Media.bytes), 0)).where(
         Media.workspace_id == workspace_id, Media.is_uploaded
     )
-    usage = select(
+    return select(
         logbook_count.scalar_subquery().label("logbook_count"),
         (member_count.scalar_subquery() + invitation_count.scalar_subquery()).label("member_count"),
         media_bytes.scalar_subquery().label("media_bytes"),
     )
-    return PlanUsage.model_validate(session.execute(usage).one())
+
+
+def load_usage(session: Session, workspace_id: UUID) -> PlanUsage:
+    return PlanUsage.model_validate(
+        session.execute(build_usage_query(), {"workspace_id": workspace_id}).one()
+    )
 
 
 def require_plan_capacity(

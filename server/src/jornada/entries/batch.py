@@ -17,7 +17,7 @@ from jornada.logbooks.models import Logbook
 from jornada.media.registration import MediaBatch
 from jornada.realtime.publishing import publish_to_readers
 from jornada.signatures.corrections import report_locked_edit
-from jornada.sync.bulk import insert_rows, match_ids, upsert_rows
+from jornada.sync.bulk import filter_by_ids, insert_rows, upsert_rows
 from jornada.sync.missing_records import build_missing_record_error
 from jornada.tags.changes import register_tags
 from jornada.tasks.progress import apply_progress
@@ -32,15 +32,13 @@ ACTIONS_BY_OPERATION: dict[str, VersionAction] = {
     "undelete_entry": "undelete",
 }
 
-SELECT_ENTRIES = select(
-    *(
-        getattr(Entry, field.name)
-        for field in fields(EntryRow)
-        if field.init and field.name != "previous_task_id"
-    ),
-    Entry.task_id,
-).where(match_ids(Entry))
-SELECT_ENTRY_NUMBERS = select(Logbook.id, Logbook.last_entry_number).where(match_ids(Logbook))
+ENTRY_ROW_COLUMNS = [
+    Entry.task_id if field.name == "previous_task_id" else getattr(Entry, field.name)
+    for field in fields(EntryRow)
+    if field.init
+]
+SELECT_ENTRIES = filter_by_ids(select(*ENTRY_ROW_COLUMNS), Entry)
+SELECT_ENTRY_NUMBERS = filter_by_ids(select(Logbook.id, Logbook.last_entry_number), Logbook)
 UPDATE_ENTRY_NUMBER = (
     update(Logbook)
     .where(Logbook.workspace_id == bindparam("logbook_workspace_id"), Logbook.id == bindparam("logbook_id"))

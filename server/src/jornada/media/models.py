@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Text
+from sqlalchemy import ARRAY, Index, Integer, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jornada.database import SyncedRow, WorkspaceRow, get_current_time
@@ -10,6 +10,8 @@ from jornada.media.schemas import MediaType, TranscriptState
 
 class Media(SyncedRow):
     __tablename__ = "media"
+    # Every pull sums the workspace's stored bytes.
+    __table_args__ = (Index(None, "workspace_id", "bytes", postgresql_where=text("is_uploaded")),)
 
     type: Mapped[MediaType] = mapped_column(Text)
     # The entry, signature, report template or workspace that the file permanently belongs to.

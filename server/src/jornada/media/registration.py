@@ -10,10 +10,10 @@ from jornada.entries.content import Attachment
 from jornada.errors import ApiError, ErrorCode
 from jornada.media.models import Media
 from jornada.media.schemas import MediaReference, MediaType
-from jornada.sync.bulk import insert_rows, match_ids
+from jornada.sync.bulk import filter_by_ids, insert_rows
 from jornada.workspaces.access import WriteContext
 
-SELECT_BINDINGS = select(Media.id, Media.owner_id, Media.sha256).where(match_ids(Media))
+SELECT_BINDINGS = filter_by_ids(select(Media.id, Media.owner_id, Media.sha256), Media)
 
 
 class MediaBatch:

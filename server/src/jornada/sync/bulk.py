@@ -4,18 +4,23 @@ from collections.abc import Sequence
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Executable, Uuid, any_, bindparam, text
+from sqlalchemy import Executable, Select, Uuid, bindparam, func, literal_column, select, text, true
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Session
 
 from jornada.database import WorkspaceRow
 
 
-def match_ids(model: type[WorkspaceRow]) -> ColumnElement[bool]:
-    """Return the condition that selects rows by the parameters `workspace_id` and `ids`."""
-    return (model.workspace_id == bindparam("workspace_id")) & (
-        model.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
-    )
+def filter_by_ids(query: Select[*tuple[Any, ...]], model: type[WorkspaceRow]) -> Select[*tuple[Any, ...]]:
+    """Restrict `query` to the rows that the parameters `workspace_id` and `ids` name.
+
+    The lateral join makes one key lookup per ID. With `id = ANY(ids)`, PostgreSQL scans the whole
+    workspace whenever its statistics underestimate that workspace's size.
+    """
+    requested_id = func.unnest(bindparam("ids", type_=ARRAY(Uuid))).table_valued("id").render_derived()
+    is_requested = (model.workspace_id == bindparam("workspace_id")) & (model.id == requested_id.c.id)
+    row = query.where(is_requested).limit(literal_column("1")).lateral()
+    return select(row).join_from(requested_id, row, true())
 
 
 def insert_rows(session: Session, model: type[WorkspaceRow], rows: Sequence[Any]) -> None:

@@ -3,11 +3,15 @@
 import time
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
-from jornada.errors import ApiError, ErrorCode
+from jornada.errors import build_membership_error
 from jornada.sync.models import ClockRow
+
+IS_CLOCK_ROW = ClockRow.workspace_id == bindparam("clock_id")
+LOCK_CLOCK = select(ClockRow.timestamp).where(IS_CLOCK_ROW).with_for_update()
+UPDATE_CLOCK = update(ClockRow).where(IS_CLOCK_ROW).values(timestamp=bindparam("new_timestamp"))
 
 
 class WorkspaceClock:
@@ -18,11 +22,9 @@ class WorkspaceClock:
     """
 
     def __init__(self, session: Session, workspace_id: UUID) -> None:
-        timestamp = session.scalar(
-            select(ClockRow.timestamp).where(ClockRow.workspace_id == workspace_id).with_for_update()
-        )
+        timestamp = session.scalar(LOCK_CLOCK, {"clock_id": workspace_id})
         if timestamp is None:
-            raise ApiError(ErrorCode.NOT_A_MEMBER, f"The caller is not a member of workspace {workspace_id}.")
+            raise build_membership_error(workspace_id)
         self.session = session
         self.workspace_id = workspace_id
         self.stored_timestamp = timestamp
@@ -35,8 +37,6 @@ class WorkspaceClock:
 
     def save_timestamp(self) -> None:
         if self.timestamp != self.stored_timestamp:
-            self.session.execute(
-                update(ClockRow)
-                .where(ClockRow.workspace_id == self.workspace_id)
-                .values(timestamp=self.timestamp)
+            self.session.connection().execute(
+                UPDATE_CLOCK, {"clock_id": self.workspace_id, "new_timestamp": self.timestamp}
             )

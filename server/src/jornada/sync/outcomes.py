@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from jornada.errors import ApiError, ErrorBody
-from jornada.sync.bulk import insert_rows, match_ids
+from jornada.sync.bulk import filter_by_ids, insert_rows
 from jornada.sync.missing_records import build_held_error
 from jornada.sync.models import ChangeOutcome
 from jornada.sync.parsing import InvalidChange
@@ -19,8 +19,8 @@ from jornada.workspaces.access import WriteContext
 # After any other status the device sends the same change again.
 FINAL_STATUSES = frozenset({200, 403, 409})
 
-SELECT_OUTCOMES = select(ChangeOutcome.id, ChangeOutcome.status, ChangeOutcome.error).where(
-    match_ids(ChangeOutcome)
+SELECT_OUTCOMES = filter_by_ids(
+    select(ChangeOutcome.id, ChangeOutcome.status, ChangeOutcome.error), ChangeOutcome
 )
 
 

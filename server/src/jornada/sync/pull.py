@@ -23,6 +23,7 @@ from sqlalchemy.orm import Session
 
 from jornada.database import JsonObject, SyncedRow, get_current_time
 from jornada.entries.models import Entry
+from jornada.errors import build_membership_error
 from jornada.limits import MEGABYTE
 from jornada.runtime import Runtime
 from jornada.sync.models import ClockRow, Tombstone
@@ -35,9 +36,9 @@ from jornada.sync.records import (
 )
 from jornada.sync.registry import ENTITY_DEFINITIONS
 from jornada.sync.schemas import EntityType, TombstoneRecord
-from jornada.workspaces.access import Access, load_access
-from jornada.workspaces.models import Member
-from jornada.workspaces.service import load_workspace_view
+from jornada.workspaces.access import SELECT_MEMBER_ACCESS, Access
+from jornada.workspaces.models import Member, Workspace
+from jornada.workspaces.service import build_workspace_view
 
 MAX_PAGE_ROW_COUNT = 2500
 # A page ends with the record that reaches this size.
@@ -45,20 +46,22 @@ MAX_PAGE_BYTES = 4 * MEGABYTE
 LAST_SYNC_RESOLUTION = timedelta(minutes=1)
 
 SELECT_SYNC_STATE = (
-    select(ClockRow.timestamp, Member.last_synced_at)
-    .join(Member, Member.workspace_id == ClockRow.workspace_id)
-    .where(ClockRow.workspace_id == bindparam("workspace_id"), Member.id == bindparam("user_id"))
+    SELECT_MEMBER_ACCESS.add_columns(Workspace, ClockRow.timestamp, Member.last_synced_at)
+    .join(Workspace, Workspace.id == Member.workspace_id)
+    .join(ClockRow, ClockRow.workspace_id == Member.workspace_id)
 )
 
 
 def pull_changes(runtime: Runtime, workspace_id: UUID, user_id: UUID, since: int) -> JsonObject:
     """Return a `PullResponse` for `orjson` to encode."""
     with runtime.begin_snapshot() as session:
-        access = load_access(session, workspace_id, user_id)
-        clock_timestamp, last_synced_at = session.execute(
-            SELECT_SYNC_STATE, {"workspace_id": workspace_id, "user_id": user_id}
-        ).one()
+        state = session.execute(SELECT_SYNC_STATE, {"workspace_id": workspace_id, "user_id": user_id}).first()
+        if state is None:
+            raise build_membership_error(workspace_id)
+        *access_columns, workspace, clock_timestamp, last_synced_at = state
+        access = Access(*access_columns)
         page = load_page(session, access, since, clock_timestamp)
+        page["workspace"] = build_workspace_view(session, access, workspace).model_dump(mode="json")
     if last_synced_at is None or last_synced_at <= get_current_time() - LAST_SYNC_RESOLUTION:
         record_sync_time(runtime, access)
     return page
@@ -73,7 +76,6 @@ def load_page(session: Session, access: Access, since: int, clock_timestamp: int
     for record_type, record, _, _ in rows:
         records[record_type].append(record)
     return {
-        "workspace": load_workspace_view(session, access).model_dump(mode="json"),
         "records": {name: orjson.Fragment(f"[{','.join(records[name])}]") for name in ENTITY_DEFINITIONS},
         "tombstones": list_effective_tombstones(session, access, records["tombstone"]),
         "next_since": str(rows[-1].changed_at if has_more else clock_timestamp),

@@ -23,7 +23,7 @@ from sqlalchemy.orm import Session
 
 from jornada.database import SyncedRow
 from jornada.schema_types import Schema
-from jornada.sync.bulk import match_ids
+from jornada.sync.bulk import filter_by_ids
 from jornada.sync.definitions import EntityDefinition
 from jornada.sync.registry import ENTITY_DEFINITIONS
 from jornada.sync.schemas import EntityType
@@ -65,7 +65,7 @@ def format_record(fields: Subquery) -> ColumnElement[str]:
 @lru_cache(STATEMENT_CACHE_SIZE)
 def build_records_query(access: Access, entity_type: EntityType) -> Executable:
     definition = ENTITY_DEFINITIONS[entity_type]
-    fields = select_readable_records(access, definition).where(match_ids(definition.model)).subquery()
+    fields = filter_by_ids(select_readable_records(access, definition), definition.model).subquery()
     return select(fields.c.id, format_record(fields))
 
 

@@ -3,14 +3,11 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from jornada.sync.bulk import match_ids
 from jornada.sync.edits import apply_edits
 from jornada.sync.missing_records import build_missing_record_error
 from jornada.tags.models import Tag
 from jornada.tags.schemas import TagChange
 from jornada.workspaces.access import WriteContext
-
-SELECT_TAGS = select(Tag).where(match_ids(Tag))
 
 
 def apply_tag_change(context: WriteContext, change: TagChange) -> None:
@@ -29,8 +26,8 @@ def register_tags(context: WriteContext, labels: Mapping[tuple[UUID, UUID], str]
     if not labels:
         return
     workspace_id = context.access.workspace_id
-    parameters = {"workspace_id": workspace_id, "ids": list({tag_id for tag_id, _ in labels})}
-    tags = {tag.id: tag for tag in context.session.scalars(SELECT_TAGS, parameters)}
+    query = select(Tag).where(Tag.workspace_id == workspace_id, Tag.id.in_({tag_id for tag_id, _ in labels}))
+    tags = {tag.id: tag for tag in context.session.scalars(query)}
     for (tag_id, logbook_id), label in labels.items():
         if tag_id not in tags:
             tags[tag_id] = Tag(workspace_id=workspace_id, id=tag_id, label=label, logbook_ids=[])

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, select, true
 from sqlalchemy.orm import Session
 
-from jornada.errors import ApiError, ErrorCode
+from jornada.errors import ApiError, ErrorCode, build_membership_error
 from jornada.runtime import Transaction
 from jornada.sync.clock import WorkspaceClock
 from jornada.workspaces.models import Member
@@ -68,7 +68,7 @@ SELECT_MEMBER_ACCESS = SELECT_TEAM_ACCESS.where(Member.id == bindparam("user_id"
 def load_access(session: Session, workspace_id: UUID, user_id: UUID) -> Access:
     row = session.execute(SELECT_MEMBER_ACCESS, {"workspace_id": workspace_id, "user_id": user_id}).first()
     if row is None:
-        raise ApiError(ErrorCode.NOT_A_MEMBER, f"The caller is not a member of workspace {workspace_id}.")
+        raise build_membership_error(workspace_id)
     return Access(*row)
 
 

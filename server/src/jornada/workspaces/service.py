@@ -15,7 +15,10 @@ from jornada.workspaces.schemas import NewWorkspace, WorkspaceSettings, Workspac
 
 
 def load_workspace_view(session: Session, access: Access) -> WorkspaceView:
-    workspace = session.get_one(Workspace, access.workspace_id)
+    return build_workspace_view(session, access, session.get_one(Workspace, access.workspace_id))
+
+
+def build_workspace_view(session: Session, access: Access, workspace: Workspace) -> WorkspaceView:
     return WorkspaceView(
         id=workspace.id,
         name=workspace.name,

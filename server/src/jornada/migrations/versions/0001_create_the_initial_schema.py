@@ -288,6 +288,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_entry_id"), "media", ["entry_id"], unique=False)
     op.create_index(
+        op.f("ix_media_workspace_id_bytes"),
+        "media",
+        ["workspace_id", "bytes"],
+        unique=False,
+        postgresql_where=sa.text("is_uploaded"),
+    )
+    op.create_index(
         op.f("ix_media_workspace_id_changed_at"), "media", ["workspace_id", "changed_at"], unique=False
     )
     op.create_table(
