@@ -1,7 +1,10 @@
 import type { RouteTable } from '../../navigation/RouteTable';
+import { PlanScreen } from './PlanScreen';
 
 export type BillingParams = {
   Plan: undefined;
 };
 
-export const billingRoutes = {} as RouteTable<BillingParams>;
+export const billingRoutes: RouteTable<BillingParams> = {
+  Plan: { component: PlanScreen, path: 'plan' },
+};

@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from jornada.accounts.jobs import DELETE_WORKSPACE_FILES_JOB_NAME
-from jornada.auth.models import SignInCode, User
+from jornada.auth.models import DeviceSession, SignInCode, User
+from jornada.auth.sessions import revoke_sessions
 from jornada.errors import ApiError, ErrorCode
 from jornada.realtime.publishing import publish_to_readers
 from jornada.runtime import Transaction
@@ -45,6 +46,7 @@ def delete_account(transaction: Transaction, user_id: UUID) -> None:
         member.changed_at = clock.next_timestamp()
     session.execute(delete(Invitation).where(Invitation.email == user.email))
     session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    revoke_sessions(transaction, DeviceSession.user_id == user_id)
     session.delete(user)
 
 

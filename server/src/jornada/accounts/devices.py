@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from jornada.accounts.schemas import DeviceSessionView
 from jornada.auth.models import DeviceSession
-from jornada.auth.sessions import Caller
+from jornada.auth.sessions import Caller, revoke_sessions
 from jornada.database import get_current_time
+from jornada.runtime import Transaction
 
 
 def list_sessions(session: Session, caller: Caller) -> list[DeviceSessionView]:
@@ -28,15 +29,11 @@ def list_sessions(session: Session, caller: Caller) -> list[DeviceSessionView]:
     return [DeviceSessionView.model_validate(row) for row in rows]
 
 
-def revoke_session(session: Session, caller: Caller, session_id: UUID) -> None:
-    session.execute(
-        delete(DeviceSession).where(DeviceSession.user_id == caller.user_id, DeviceSession.id == session_id)
-    )
+def revoke_session(transaction: Transaction, caller: Caller, session_id: UUID) -> None:
+    revoke_sessions(transaction, (DeviceSession.user_id == caller.user_id) & (DeviceSession.id == session_id))
 
 
-def revoke_other_sessions(session: Session, caller: Caller) -> None:
-    session.execute(
-        delete(DeviceSession).where(
-            DeviceSession.user_id == caller.user_id, DeviceSession.id != caller.session_id
-        )
+def revoke_other_sessions(transaction: Transaction, caller: Caller) -> None:
+    revoke_sessions(
+        transaction, (DeviceSession.user_id == caller.user_id) & (DeviceSession.id != caller.session_id)
     )

@@ -19,13 +19,13 @@ def list_sessions(caller: CurrentCaller, runtime: CurrentRuntime) -> list[Device
 @router.delete("/me/sessions", status_code=204)
 def revoke_other_sessions(caller: CurrentCaller, runtime: CurrentRuntime) -> None:
     with runtime.begin_transaction() as transaction:
-        devices.revoke_other_sessions(transaction.session, caller)
+        devices.revoke_other_sessions(transaction, caller)
 
 
 @router.delete("/me/sessions/{session_id}", status_code=204)
 def revoke_session(session_id: UUID, caller: CurrentCaller, runtime: CurrentRuntime) -> None:
     with runtime.begin_transaction() as transaction:
-        devices.revoke_session(transaction.session, caller, session_id)
+        devices.revoke_session(transaction, caller, session_id)
 
 
 @router.delete("/me", status_code=204)
