@@ -15,6 +15,8 @@ import { useWorkspace } from '../../store/contexts';
 import { ColorSchemeContext, darkColors, markupColors } from '../../theme';
 import { DiscardSheet, EmptyState, ErrorState, Header, Stack } from '../ui';
 
+const NO_MARKS: PhotoAttachment['marks'] = [];
+
 interface PhotoMarkupModalProps {
   photo: PhotoAttachment;
   attachments: Attachment[];
@@ -56,7 +58,7 @@ export function PhotoMarkupModal({ photo, attachments, onSave, onClose }: PhotoM
   const { t } = useTranslation();
   const original = findOriginal(attachments, photo);
   const isMarkedCopy = original !== photo;
-  const savedMarks = isMarkedCopy ? photo.marks : [];
+  const savedMarks = isMarkedCopy ? photo.marks : NO_MARKS;
   const [state, dispatch] = useReducer(
     reduceEditorState,
     createEditorState(savedMarks, markupColors.red),
@@ -66,6 +68,9 @@ export function PhotoMarkupModal({ photo, attachments, onSave, onClose }: PhotoM
   const isChanged = !isEqual(state.marks, savedMarks);
   const isEntryFull = !isMarkedCopy && attachments.length >= MAX_ATTACHMENT_COUNT;
   const requestClose = isChanged ? () => setIsConfirmingDiscard(true) : onClose;
+
+  // The previous save, or a teammate's, can arrive after the editor has opened.
+  useEffect(() => dispatch({ type: 'loadMarks', marks: savedMarks }), [savedMarks]);
 
   function renderStatus() {
     if (isEntryFull) {
@@ -89,6 +94,7 @@ export function PhotoMarkupModal({ photo, attachments, onSave, onClose }: PhotoM
       aria-label={t('markup.title')}
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={requestClose}
     >
       <ColorSchemeContext value="dark">

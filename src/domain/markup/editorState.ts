@@ -42,6 +42,7 @@ export interface EditorState {
 
 export type EditorAction =
   | { type: 'startTouch'; point: Point; photo: PhotoMetrics; tolerance: number }
+  | { type: 'loadMarks'; marks: Mark[] }
   | { type: 'moveTouch'; point: Point }
   | { type: 'chooseTool'; tool: MarkShape }
   | { type: 'chooseColor'; color: string }
@@ -201,6 +202,9 @@ function restoreMarks(
 
 export function reduceEditorState(state: EditorState, action: EditorAction): EditorState {
   switch (action.type) {
+    case 'loadMarks':
+      // Newly saved marks never replace edits in progress.
+      return state.undoStack.length > 0 ? state : { ...state, marks: action.marks };
     case 'startTouch':
       return startTouch(state, action);
     case 'moveTouch':

@@ -37,7 +37,7 @@ export function getSignatureStatus(
   signature: Signature & { syncState?: string },
   entry: Entry,
 ): SignatureStatus {
-  if (signature.syncState === 'rejected') {
+  if (signature.syncState === 'rejected' && signature.snapshot_sha256 === null) {
     return 'rejected';
   }
   if (entry.deleted_at !== null && signature.state !== 'declined') {

@@ -34,5 +34,5 @@ def build_request_email(settings: Settings, entry: Entry, *, requester: User, si
         heading=texts["heading"],
         paragraphs=[texts["body"].format(**values)],
         action_label=texts["action"],
-        action_url=f"{settings.web_url}/entries/{entry.id}/sign",
+        action_url=f"{settings.web_url.rstrip('/')}/entries/{entry.id}/sign",
     )

@@ -64,8 +64,7 @@ def sign_entry(context: WriteContext, change: SignEntry) -> None:
         signature = add_signature(context, change, entry, context.access.user_id)
     elif signature.entry_id != entry.id or signature.signer_id != context.access.user_id or fields.is_guest:
         raise ApiError(ErrorCode.PERMISSION_DENIED, f"Request {signature.id} names another signer or entry.")
-    elif signature.state in ("signed", "declined"):
-        raise build_closed_error(signature)
+    require_unanswered(signature)
 
     register_media(
         context,
@@ -99,8 +98,7 @@ def decline_request(context: WriteContext, change: DeclineSignatureRequest) -> N
     request = load_request(context, change.entity_id)
     if request.signer_id != context.access.user_id:
         raise ApiError(ErrorCode.PERMISSION_DENIED, f"Only its signer may decline request {request.id}.")
-    if request.state != "requested":
-        raise build_closed_error(request)
+    require_unanswered(request)
     entry = load_entry(context, request.entry_id)
     request.decline_reason = change.fields.reason
     set_state(context, request, "declined")
@@ -108,12 +106,12 @@ def decline_request(context: WriteContext, change: DeclineSignatureRequest) -> N
 
 
 def cancel_request(context: WriteContext, change: CancelSignatureRequest) -> None:
+    """An answer that arrived first stands, and leaves nothing to cancel."""
     request = load_request(context, change.entity_id)
     if request.requester_id != context.access.user_id:
         context.access.require_permission("edit_any_entry")
-    if request.state in ("signed", "declined"):
-        raise build_closed_error(request)
-    set_state(context, request, "cancelled")
+    if request.state == "requested":
+        set_state(context, request, "cancelled")
 
 
 def add_signature(
@@ -138,8 +136,9 @@ def set_state(context: WriteContext, signature: Signature, state: SignatureState
     signature.changed_at = context.clock.next_timestamp()
 
 
-def build_closed_error(signature: Signature) -> ApiError:
-    return ApiError(ErrorCode.SIGNATURE_CLOSED, f"Request {signature.id} is already {signature.state}.")
+def require_unanswered(signature: Signature) -> None:
+    if signature.state in ("signed", "declined"):
+        raise ApiError(ErrorCode.SIGNATURE_CLOSED, f"Request {signature.id} is already {signature.state}.")
 
 
 def require_signer(context: WriteContext, entry: Entry, signer_id: UUID) -> None:

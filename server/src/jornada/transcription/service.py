@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from jornada.errors import ApiError, ErrorCode
+from jornada.media.access import load_readable_media
 from jornada.media.models import Media
 from jornada.realtime.publishing import publish_to_readers
 from jornada.runtime import Runtime, Transaction
@@ -30,9 +31,7 @@ def queue_transcription(context: WriteContext, media: Media) -> None:
 
 def request_transcription(context: WriteContext, media_id: UUID) -> Media:
     """Queue `media_id` again, unless it is queued already."""
-    media = context.session.get(Media, (context.access.workspace_id, media_id))
-    if media is None or media.logbook_id is None or not context.access.can_read_logbook(media.logbook_id):
-        raise ApiError(ErrorCode.NOT_FOUND, f"No entry that the caller may read has media {media_id}.")
+    media = load_readable_media(context.session, context.access, media_id)
     context.access.require_permission("create_entries")
     if media.type != "audio":
         raise ApiError(ErrorCode.INVALID_INPUT, f"Media {media_id} has type {media.type!r}, not 'audio'.")
