@@ -68,6 +68,7 @@ export function useEntryActions(entry: Entry, onDeleted?: () => void) {
 
   return {
     menuActions,
+    share: () => sharing.run(),
     openHistory: () => navigation.navigate('EntryHistory', { entryId }),
     openEditor: isChangeable
       ? () => navigation.navigate('EntryEditor', { logbookId, entryId })

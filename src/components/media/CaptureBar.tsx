@@ -79,7 +79,7 @@ export function CaptureBar({ capture, onRecordAudio, allowsFiles }: CaptureBarPr
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: '21%',
+    flexBasis: '21%',
     alignItems: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,

@@ -74,10 +74,11 @@ export function TagSettingsSheet({ tag, onClose }: { tag: Tag; onClose: () => vo
 
 const styles = StyleSheet.create({
   swatch: {
-    width: sizes.touchTarget,
+    flexGrow: 1,
+    flexBasis: '21%',
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.full,
+    borderRadius: radius.md,
   },
 });

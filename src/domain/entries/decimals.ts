@@ -43,6 +43,10 @@ export function parseQuantity(input: string, decimalSeparator: string): string |
   return decimal !== null && QUANTITY_PATTERN.test(decimal) ? decimal : null;
 }
 
+export function hasTooManyDigits(input: string, decimalSeparator: string): boolean {
+  return /^\d{13}/.test(parseDecimal(input, decimalSeparator) ?? '');
+}
+
 /** Returns `decimal` as a field shows it. Parsing the result gives `decimal` again. */
 export function toDecimalInput(decimal: string, decimalSeparator: string): string {
   return decimal.replace('.', decimalSeparator);

@@ -1,7 +1,7 @@
 /** Converts between an entry's content and the editor's fields. */
 import type { EntryContent, EntryKind, Money } from '../../api/types';
 import { MAX_NAME_LENGTH } from '../limits';
-import { parseAmount, parseQuantity, toDecimalInput } from './decimals';
+import { hasTooManyDigits, parseAmount, parseQuantity, toDecimalInput } from './decimals';
 import type { Movement } from './stock';
 import { findEntryProblems, type EntryProblems } from './validation';
 
@@ -141,8 +141,15 @@ export function toContent(values: EntryFormValues): EntryContent {
 }
 
 export function findFormProblems(values: EntryFormValues): EntryProblems {
-  const { title, ...otherProblems } = findEntryProblems(toContent(values));
+  const problems = findEntryProblems(toContent(values));
   // Naming the item or the person also fills in the title.
-  const isRedundant = title === 'contentMissing' && values.kind !== 'general';
-  return title && !isRedundant ? { ...otherProblems, title } : otherProblems;
+  if (problems.title === 'contentMissing' && values.kind !== 'general') {
+    delete problems.title;
+  }
+  for (const name of ['amount', 'quantity'] as const) {
+    if (problems[name] && hasTooManyDigits(values[name], values.decimal_separator)) {
+      problems[name] = 'numberTooLong';
+    }
+  }
+  return problems;
 }

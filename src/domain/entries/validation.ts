@@ -18,6 +18,7 @@ export type EntryProblem =
   | 'nameTooLong'
   | 'textTooLong'
   | 'commentTooLong'
+  | 'numberTooLong'
   | 'amountInvalid'
   | 'currencyMissing'
   | 'quantityInvalid'

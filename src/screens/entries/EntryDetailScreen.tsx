@@ -15,7 +15,7 @@ function EntryDetail({ entry }: { entry: Local<'entry'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: logbook } = useRecord('logbook', entry.logbook_id);
-  const { menuActions, openHistory, openEditor, openSignaturePad } = useEntryActions(
+  const { menuActions, share, openHistory, openEditor, openSignaturePad } = useEntryActions(
     entry,
     navigation.goBack,
   );
@@ -23,6 +23,7 @@ function EntryDetail({ entry }: { entry: Local<'entry'> }) {
 
   const header = (
     <Header title={name} subtitle={logbook?.name}>
+      <IconButton icon="share-outline" label={t('common.share')} onPress={share} />
       {openEditor && (
         <IconButton icon="create-outline" label={t('common.edit')} onPress={openEditor} />
       )}
