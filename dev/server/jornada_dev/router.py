@@ -4,6 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from jornada.auth.models import User
 from jornada.auth.schemas import SignInResult
 from jornada.dependencies import CurrentRuntime
 from jornada.schema_types import Email, Schema
@@ -47,3 +48,9 @@ def add_member(workspace_id: UUID, body: NewMember, runtime: CurrentRuntime) -> 
 @router.post("/workspaces/{workspace_id}/pro-plan", status_code=204)
 def grant_pro_plan(workspace_id: UUID, runtime: CurrentRuntime) -> None:
     accounts.grant_pro_plan(runtime, workspace_id)
+
+
+@router.post("/users/{user_id}/support-staff", status_code=204)
+def mark_support_staff(user_id: UUID, runtime: CurrentRuntime) -> None:
+    with runtime.begin_transaction() as transaction:
+        transaction.session.get_one(User, user_id).is_support_staff = True

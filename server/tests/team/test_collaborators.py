@@ -1,7 +1,9 @@
 import json
+from io import BytesIO
 from uuid import UUID, uuid5
 
 import pytest
+from openpyxl import load_workbook
 
 from tests.support.changes import build_change
 from tests.support.media import build_file_attachment
@@ -120,3 +122,21 @@ def test_events_name_no_record_of_another_logbook(owner, logbook_id, other_logbo
         shared_entry = owner.create_entry(logbook_id)
 
         assert websocket.receive_json()["record_ids"] == [shared_entry["id"]]
+
+
+def test_report_of_everything_holds_only_the_shared_logbook(
+    server, owner, logbook_id, other_logbook_id, collaborator
+):
+    owner.create_entry(logbook_id, title="Shared entry")
+    owner.create_entry(other_logbook_id, title="Confidential entry")
+    request = {"workspace_id": owner.workspace_id, "format": "xlsx", "filter": {}}
+    report_id = collaborator.request("POST", "/reports", json=request).json()["id"]
+    server.run_jobs()
+
+    response = collaborator.request(
+        "GET", f"/reports/{report_id}/file", params={"workspace_id": owner.workspace_id}
+    )
+
+    cells = str([list(sheet.values) for sheet in load_workbook(BytesIO(response.content))])
+    assert "Shared entry" in cells
+    assert "Confidential" not in cells

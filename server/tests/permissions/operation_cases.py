@@ -1,0 +1,170 @@
+"""Who may push each operation. A key is the operation, then the variant of the case."""
+
+from tests.permissions.callers import ADMINS, MEMBERS, NOBODY, WRITERS
+from tests.permissions.scene import TEMPLATE_FIELDS, build_signature, build_signature_request
+from tests.support.changes import build_change, build_create_entry, build_create_logbook, build_update_entry
+from tests.support.team import build_assigned_task, build_create_comment
+
+
+def build_edit(field_name, base_value, new_value):
+    return {field_name: {"base_value": base_value, "new_value": new_value}}
+
+
+def build_entry_change(operation, entry, fields=None):
+    return build_change("entry", operation, entry["id"], fields, base_version=entry["version"])
+
+
+def build_restore(entry):
+    return build_entry_change("restore_entry", entry, build_edit("text", "", "Earlier text"))
+
+
+def build_task_change(operation, task, fields=None):
+    return build_change("task", operation, task["id"], fields)
+
+
+def build_tick(scene, task):
+    fields = {"item_id": scene.checklist_item_id, "is_checked": True}
+    return build_task_change("check_task_item", task, fields)
+
+
+def build_reopening(scene):
+    scene.owner.apply_change(build_task_change("cancel_task", scene.own_task))
+    return build_task_change("reopen_task", scene.own_task, {"undone_entry_ids": []})
+
+
+def build_tag_update(scene):
+    [tag] = scene.own_entry["content"]["tags"]
+    return build_change("tag", "update_tag", tag["id"], build_edit("archived", False, True))
+
+
+def build_decline(request_id):
+    return build_change("signature", "decline_signature_request", request_id, {"reason": "Wrong total"})
+
+
+def build_cancellation(request_id):
+    return build_change("signature", "cancel_signature_request", request_id)
+
+
+# Each value is the callers whose change is applied, and a function from the scene to the change.
+OPERATION_CASES = {
+    "create_logbook": (ADMINS, lambda scene: build_create_logbook()),
+    "update_logbook": (
+        ADMINS,
+        lambda scene: build_change(
+            "logbook", "update_logbook", scene.logbook_id, build_edit("archived", False, True)
+        ),
+    ),
+    "delete_logbook": (ADMINS, lambda scene: build_change("logbook", "delete_logbook", scene.logbook_id)),
+    "update_tag": (ADMINS, build_tag_update),
+    "create_entry": (WRITERS, lambda scene: build_create_entry(scene.logbook_id)),
+    "update_entry, own": (WRITERS, lambda scene: build_update_entry(scene.own_entry, text="Edited")),
+    "update_entry, signed": (ADMINS, lambda scene: build_update_entry(scene.own_signed_entry, text="Edited")),
+    "update_entry, a colleague's": (
+        ADMINS,
+        lambda scene: build_update_entry(scene.colleague_entry, text="Edited"),
+    ),
+    "restore_entry, own": (WRITERS, lambda scene: build_restore(scene.own_entry)),
+    "restore_entry, signed": (ADMINS, lambda scene: build_restore(scene.own_signed_entry)),
+    "restore_entry, a colleague's": (ADMINS, lambda scene: build_restore(scene.colleague_entry)),
+    "resolve_conflicts": (
+        WRITERS,
+        lambda scene: build_entry_change(
+            "resolve_conflicts",
+            scene.own_entry,
+            {"conflict_ids": [scene.create_conflict()], "edits": build_edit("text", "", "Chosen")},
+        ),
+    ),
+    "delete_entry, own": (WRITERS, lambda scene: build_entry_change("delete_entry", scene.own_entry)),
+    "delete_entry, signed": (
+        ADMINS,
+        lambda scene: build_entry_change("delete_entry", scene.own_signed_entry),
+    ),
+    "delete_entry, a colleague's": (
+        ADMINS,
+        lambda scene: build_entry_change("delete_entry", scene.colleague_entry),
+    ),
+    "undelete_entry, own deletion": (
+        WRITERS,
+        lambda scene: build_entry_change("undelete_entry", scene.delete_entry(scene.author, scene.own_entry)),
+    ),
+    "undelete_entry, a colleague's": (
+        ADMINS,
+        lambda scene: build_entry_change(
+            "undelete_entry", scene.delete_entry(scene.colleague, scene.colleague_entry)
+        ),
+    ),
+    "create_comment, on an entry": (WRITERS, lambda scene: build_create_comment(scene.colleague_entry)),
+    "create_comment, on a signed entry": (
+        WRITERS,
+        lambda scene: build_create_comment(scene.own_signed_entry),
+    ),
+    "create_comment, on own task": (WRITERS, lambda scene: build_create_comment(scene.own_task)),
+    "create_comment, on a colleague's task": (
+        ADMINS,
+        lambda scene: build_create_comment(scene.colleague_task),
+    ),
+    "delete_comment, own": (
+        WRITERS,
+        lambda scene: build_change("comment", "delete_comment", scene.create_comment(scene.author)["id"]),
+    ),
+    "delete_comment, a colleague's": (
+        ADMINS,
+        lambda scene: build_change("comment", "delete_comment", scene.create_comment(scene.colleague)["id"]),
+    ),
+    "read_notification": (
+        MEMBERS,
+        lambda scene: build_change("notification", "read_notification", scene.create_notification()),
+    ),
+    "request_signature": (WRITERS, lambda scene: build_signature_request(scene.own_entry, scene.colleague)),
+    "sign_entry": (WRITERS, lambda scene: build_signature(scene.colleague_entry)),
+    "sign_entry, a request to a colleague": (
+        NOBODY,
+        lambda scene: build_signature(
+            scene.own_entry, scene.request_signature(scene.author, scene.colleague)
+        ),
+    ),
+    "decline_signature_request, own": (
+        WRITERS,
+        lambda scene: build_decline(scene.request_signature(scene.colleague, scene.author)),
+    ),
+    "decline_signature_request, a colleague's": (
+        NOBODY,
+        lambda scene: build_decline(scene.request_signature(scene.author, scene.colleague)),
+    ),
+    "cancel_signature_request, own": (
+        WRITERS,
+        lambda scene: build_cancellation(scene.request_signature(scene.author, scene.colleague)),
+    ),
+    "cancel_signature_request, a colleague's": (
+        ADMINS,
+        lambda scene: build_cancellation(scene.request_signature(scene.colleague, scene.owner)),
+    ),
+    "create_task": (ADMINS, lambda scene: build_assigned_task(scene.logbook_id, scene.colleague)),
+    "update_task": (
+        ADMINS,
+        lambda scene: build_task_change("update_task", scene.own_task, build_edit("instructions", "", "Dig")),
+    ),
+    "check_task_item, own": (WRITERS, lambda scene: build_tick(scene, scene.own_task)),
+    "check_task_item, a colleague's": (ADMINS, lambda scene: build_tick(scene, scene.colleague_task)),
+    "skip_task": (ADMINS, lambda scene: build_task_change("skip_task", scene.own_task)),
+    "end_task_series": (ADMINS, lambda scene: build_task_change("end_task_series", scene.own_task)),
+    "cancel_task": (ADMINS, lambda scene: build_task_change("cancel_task", scene.own_task)),
+    "reopen_task": (ADMINS, build_reopening),
+    "create_report_template": (
+        ADMINS,
+        lambda scene: build_change("report_template", "create_report_template", fields=TEMPLATE_FIELDS),
+    ),
+    "update_report_template": (
+        ADMINS,
+        lambda scene: build_change(
+            "report_template",
+            "update_report_template",
+            scene.create_template(),
+            build_edit("title", "", "Log"),
+        ),
+    ),
+    "delete_report_template": (
+        ADMINS,
+        lambda scene: build_change("report_template", "delete_report_template", scene.create_template()),
+    ),
+}
