@@ -28,6 +28,8 @@ export interface BackendOptions {
   apiProcessCount?: number;
   /** The Uvicorn application, for a test that wraps the development one. */
   application?: string;
+  /** Starts from this PostgreSQL dump instead of an empty database. */
+  dumpPath?: string;
   /** Further variables, such as `WEB_URL`, the allowed CORS origin. */
   environment?: Record<string, string>;
 }
@@ -43,8 +45,11 @@ export async function findFreePort(): Promise<number> {
 export async function runDevelopmentCommand(
   command: string,
   environment: NodeJS.ProcessEnv,
+  ...commandArguments: string[]
 ): Promise<void> {
-  await promisify(execFile)(PYTHON, ['-m', 'jornada_dev', command], { env: environment });
+  await promisify(execFile)(PYTHON, ['-m', 'jornada_dev', command, ...commandArguments], {
+    env: environment,
+  });
 }
 
 export async function waitForApi(apiUrl: string): Promise<void> {
@@ -83,6 +88,9 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
     DATA_DIRECTORY: path.join(ROOT_DIRECTORY, 'output', name),
     ...options.environment,
   };
+  if (options.dumpPath) {
+    await runDevelopmentCommand('restore', environment, options.dumpPath);
+  }
   await runDevelopmentCommand('prepare', environment);
 
   const logDirectory = path.join(ROOT_DIRECTORY, 'output/logs');

@@ -43,9 +43,11 @@ export async function openApp(
   return page;
 }
 
-/** Waits for the sync badge, which the tabs and the sidebar show. */
+/** Waits until the sync badge, which the tabs and the sidebar show, has nothing left to send. */
 export async function waitUntilSynced(page: Page): Promise<void> {
-  await expect(getVisibleText(page, /^(Synced|Sincronizado|Al día)$/).first()).toBeVisible({
+  await expect(
+    getVisibleText(page, /^(Synced|Al día|\d+ to review|\d+ por revisar)$/).first(),
+  ).toBeVisible({
     timeout: 60_000,
   });
 }

@@ -15,6 +15,7 @@ import { ErrorBoundary } from '../components/shell/ErrorBoundary';
 import { SidebarLayout } from '../components/shell/Sidebar';
 import { SupportNotifier } from '../components/support/SupportNotifier';
 import { TaskReminders } from '../components/tasks/TaskReminders';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { NewWorkspaceScreen } from '../screens/workspaces/NewWorkspaceScreen';
 import { WorkspacePickerScreen } from '../screens/workspaces/WorkspacePickerScreen';
 import { useAccount } from '../store/contexts';
@@ -98,6 +99,9 @@ export function RootNavigator({ initialPath }: { initialPath?: string }) {
         {currentWorkspace && <RootStack.Screen name="Home" component={HomeTabs} />}
         <RootStack.Screen name="WorkspacePicker" component={WorkspacePickerScreen} />
         <RootStack.Screen name="NewWorkspace" component={NewWorkspaceScreen} />
+        {!currentWorkspace && (
+          <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        )}
         {currentWorkspace &&
           Object.entries(WORKSPACE_ROUTES).map(([name, { component, isForm }]) => (
             <RootStack.Screen

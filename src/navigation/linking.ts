@@ -12,7 +12,7 @@ const PICKER_SCREENS: LinkingConfig['screens'] = {
 
 export const PICKER_LINKING_CONFIG: LinkingConfig = {
   initialRouteName: 'WorkspacePicker',
-  screens: PICKER_SCREENS,
+  screens: { ...PICKER_SCREENS, DeleteAccount: WORKSPACE_ROUTES.DeleteAccount.path },
 };
 
 export const WORKSPACE_LINKING_CONFIG: LinkingConfig = {

@@ -1,6 +1,7 @@
 """Prepares and removes what a development or test server needs."""
 
 import shutil
+from pathlib import Path
 
 import typer
 from fastapi.testclient import TestClient
@@ -9,7 +10,7 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
 from jornada_dev.api import app
-from jornada_dev.databases import drop_database, prepare_database
+from jornada_dev.databases import drop_database, prepare_database, restore_database
 from jornada_dev.demo.workspace import create_demo_workspace
 from jornada_dev.environment import create_settings, get_data_directory
 
@@ -31,6 +32,12 @@ def prepare_environment() -> None:
             f"PostgreSQL does not answer at {make_url(settings.database_url)} ({cause}). "
             "Start it, or set DATABASE_URL."
         ) from error
+
+
+@cli.command("restore")
+def restore_dump(dump_path: Path) -> None:
+    """Create the database from a stored dump, without migrating it."""
+    restore_database(create_settings().database_url, dump_path.read_text())
 
 
 @cli.command("seed")

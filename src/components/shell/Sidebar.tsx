@@ -73,9 +73,11 @@ function Sidebar({ state, dispatch }: SidebarProps) {
     secondRoute?.name === 'EntryList'
       ? (secondRoute.params as { logbookId: string }).logbookId
       : null;
-  const activeTabName = openLogbookId
-    ? null
-    : ((homeRoute && getFocusedRouteNameFromRoute(homeRoute)) ?? 'Logbooks');
+  const isReportOpen = secondRoute?.name === 'ReportBuilder';
+  const activeTabName =
+    openLogbookId || isReportOpen
+      ? null
+      : ((homeRoute && getFocusedRouteNameFromRoute(homeRoute)) ?? 'Logbooks');
 
   function openOverHome(name: string, params?: object) {
     dispatch(CommonActions.reset({ index: 1, routes: [{ name: 'Home' }, { name, params }] }));
@@ -115,6 +117,12 @@ function Sidebar({ state, dispatch }: SidebarProps) {
             {tab.name === 'Tasks' && <OpenTaskCount />}
           </SidebarItem>
         ))}
+        <SidebarItem
+          icon={isReportOpen ? 'document-text' : 'document-text-outline'}
+          label={t('common.tabs.reports')}
+          isActive={isReportOpen}
+          onPress={() => openOverHome('ReportBuilder', {})}
+        />
         {activeLogbooks.length > 0 && (
           <Text variant="sectionLabel" color="muted" style={styles.sectionLabel}>
             {t('common.tabs.logbooks')}

@@ -33,7 +33,13 @@ export const en = {
   entryCount_other: '{{count, number}} entries',
   tooLong: 'Use {{limit, number}} characters or fewer.',
   formats: { longDate: 'dddd D MMMM', longDateWithYear: 'dddd D MMMM YYYY' },
-  tabs: { logbooks: 'Logbooks', tasks: 'Tasks', search: 'Search', settings: 'Settings' },
+  tabs: {
+    logbooks: 'Logbooks',
+    tasks: 'Tasks',
+    search: 'Search',
+    settings: 'Settings',
+    reports: 'Reports',
+  },
   roles: { owner: 'Owner', admin: 'Admin', member: 'Member', viewer: 'Viewer' },
   plans: { free: 'Free plan', pro_trial: 'PRO trial', pro: 'Jornada PRO' },
   discardChanges: {
@@ -90,7 +96,13 @@ export const es: typeof en = {
   entryCount_other: '{{count, number}} registros',
   tooLong: 'Usa como máximo {{limit, number}} caracteres.',
   formats: { longDate: 'dddd D [de] MMMM', longDateWithYear: 'dddd D [de] MMMM [de] YYYY' },
-  tabs: { logbooks: 'Bitácoras', tasks: 'Tareas', search: 'Buscar', settings: 'Ajustes' },
+  tabs: {
+    logbooks: 'Bitácoras',
+    tasks: 'Tareas',
+    search: 'Buscar',
+    settings: 'Ajustes',
+    reports: 'Informes',
+  },
   roles: { owner: 'Propietario', admin: 'Administrador', member: 'Miembro', viewer: 'Lector' },
   plans: { free: 'Plan gratuito', pro_trial: 'Prueba de PRO', pro: 'Jornada PRO' },
   discardChanges: {

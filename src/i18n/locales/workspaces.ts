@@ -10,6 +10,7 @@ export const en = {
     message:
       'A workspace holds your logbooks, alone or with a team. Create one, or accept an invitation here.',
   },
+  deleteAccount: 'Delete my account',
   new: 'New workspace',
   create: 'Create workspace',
   createOffline: 'Creating a workspace needs a connection.',
@@ -37,6 +38,7 @@ export const es: typeof en = {
     message:
       'Un espacio reúne tus bitácoras, a solas o en equipo. Crea uno o acepta aquí una invitación.',
   },
+  deleteAccount: 'Eliminar mi cuenta',
   new: 'Nuevo espacio',
   create: 'Crear espacio',
   createOffline: 'Para crear un espacio necesitas conexión.',

@@ -114,9 +114,21 @@ export function WorkspacePickerScreen({ navigation, route }: ScreenProps<'Worksp
               message={t('workspaces.empty.message')}
             />
           ))}
+        {!currentWorkspace && isOnline && (
+          <Button
+            variant="dangerLink"
+            size="compact"
+            label={t('workspaces.deleteAccount')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+            style={styles.deleteAccount}
+          />
+        )}
       </ScrollContent>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  deleteAccount: { alignSelf: 'center', marginTop: 'auto' },
+});

@@ -3,6 +3,7 @@
 import hashlib
 from collections.abc import Sequence
 from datetime import datetime, time, timedelta
+from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4, uuid5
 from zoneinfo import ZoneInfo
@@ -17,6 +18,8 @@ from jornada_dev.demo.canvas import HEIGHT, WIDTH
 from jornada_dev.demo.pictures import draw_scene, draw_signature
 
 WORKSPACE_ID = UUID("6f0c2f0e-5b1d-4c39-9a55-1f6f1f0de000")
+# Synthesised with eSpeak NG.
+VOICE_NOTE_PATH = Path(__file__).with_name("voice_note.m4a")
 TIME_ZONE = ZoneInfo("Europe/Madrid")
 
 
@@ -81,6 +84,16 @@ class Author:
     def add_photo(self, scene: str, comment: str = "") -> JsonObject:
         photo = {"type": "photo", "width": WIDTH, "height": HEIGHT, "marked_from_id": None, "marks": []}
         return self.add_file(draw_scene(scene), "image/jpeg") | photo | {"comment": comment}
+
+    def add_voice_note(self) -> JsonObject:
+        clip = {
+            "type": "audio",
+            "comment": "",
+            "duration_ms": 4900,
+            "waveform": [25 + index * index * 37 % 70 for index in range(48)],
+            "corrected_transcript": "Formation is dry and firm. Blinding can go in tomorrow at seven.",
+        }
+        return self.add_file(VOICE_NOTE_PATH.read_bytes(), "audio/mp4") | clip
 
     def create_entry(
         self, logbook_id: str, at: datetime, title: str, *, tags: Sequence[str] = (), **content: Any

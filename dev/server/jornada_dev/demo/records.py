@@ -190,7 +190,7 @@ def record_site_today(team: Team, logbook_id: str) -> None:
         tags=["Earthworks"],
         responsible_id=luis.id,
         progress={"task_id": task["id"], "percent": 100},
-        attachments=[ana.add_photo(*photo) for photo in photos],
+        attachments=[*(ana.add_photo(*photo) for photo in photos), ana.add_voice_note()],
     )
     footing = ana.edit_entry(
         footing, get_past_time(0, "11:20"), text="Reached −2.40 m across the full footing. No water found."

@@ -47,5 +47,14 @@ def create_demo_workspace(client: TestClient, runtime: Runtime) -> None:
     accounts.add_member(
         runtime, WORKSPACE_ID, UUID(julia.id), "viewer", [UUID(logbook_ids["North Bridge site"])]
     )
+    template = {
+        "name": "Weekly site report",
+        "title": "Weekly site report",
+        "logo": None,
+        "columns": ["number", "date", "title", "responsible", "amount"],
+        "header_color": "#1D4FD7",
+        "orientation": "portrait",
+    }
+    ana.apply_change("report_template", "create_report_template", template, at=get_past_time(20, "17:00"))
     invitation = {"emails": ["omar@example.com"], "role": "member", "logbook_ids": None}
     ana.send_request("POST", f"/workspaces/{WORKSPACE_ID}/invitations", json=invitation)
