@@ -21,7 +21,8 @@ class EntityDefinition:
     model: type[SyncedRow]
     # Pull sends the columns of `model` that this schema names.
     record_schema: type[SyncedRecord]
-    # The rows of the workspace that a member may read.
+    # The rows of the workspace that a member may read. The statement is cached by role and logbooks, so
+    # `access.workspace_id` and `access.user_id` are SQL parameters here, usable only in SQL expressions.
     filter_readable: Callable[[Access], ColumnElement[bool]]
     # Applies one change inside a savepoint, or raises `ApiError`. None for read-only records.
     apply_change: Callable[[WriteContext, Any], None] | None = None

@@ -29,7 +29,9 @@ from jornada.runtime import Runtime
 from jornada.sync.models import ClockRow, Tombstone
 from jornada.sync.records import (
     STATEMENT_CACHE_SIZE,
+    ReadScope,
     format_record,
+    get_parameters,
     list_fields,
     load_records,
     select_readable_records,
@@ -68,9 +70,9 @@ def pull_changes(runtime: Runtime, workspace_id: UUID, user_id: UUID, since: int
 
 
 def load_page(session: Session, access: Access, since: int, clock_timestamp: int) -> JsonObject:
-    rows = (
-        session.execute(build_page_query(access), {"since": since}).all() if since < clock_timestamp else []
-    )
+    query = build_page_query(ReadScope.from_access(access))
+    parameters = {**get_parameters(access), "since": since}
+    rows = session.execute(query, parameters).all() if since < clock_timestamp else []
     has_more = bool(rows) and (len(rows) == MAX_PAGE_ROW_COUNT or rows[-1].page_bytes >= MAX_PAGE_BYTES)
     records: dict[str, list[str]] = defaultdict(list)
     for record_type, record, _, _ in rows:
@@ -85,7 +87,8 @@ def load_page(session: Session, access: Access, since: int, clock_timestamp: int
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
-def build_page_query(access: Access) -> Executable:
+def build_page_query(scope: ReadScope) -> Executable:
+    access = scope.create_parameterized_access()
     tombstones = select(*list_fields(Tombstone, TombstoneRecord)).where(
         Tombstone.user_id.is_(None) | (Tombstone.user_id == access.user_id),
         Tombstone.logbook_id.is_(None) | access.filter_logbooks(Tombstone.logbook_id),

@@ -1,8 +1,9 @@
 """Reads server copies as JSON text that PostgreSQL builds, with no ORM objects."""
 
 from collections.abc import Collection
+from dataclasses import dataclass
 from functools import cache, lru_cache
-from typing import Any
+from typing import Any, Self, cast
 from uuid import UUID
 
 from sqlalchemy import (
@@ -15,6 +16,8 @@ from sqlalchemy import (
     Select,
     Subquery,
     Text,
+    Uuid,
+    bindparam,
     func,
     literal_column,
     select,
@@ -28,11 +31,38 @@ from jornada.sync.definitions import EntityDefinition
 from jornada.sync.registry import ENTITY_DEFINITIONS
 from jornada.sync.schemas import EntityType
 from jornada.workspaces.access import Access
+from jornada.workspaces.permissions import Role
 
-# Building a statement costs more than running it, so each member's statements are cached.
-STATEMENT_CACHE_SIZE = 1024
+# Building a statement costs more than running it, so the statements of each `ReadScope` are cached.
+STATEMENT_CACHE_SIZE = 512
 UTC_ZONE = literal_column("'UTC'", Text)
 INSTANT_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
+
+
+@dataclass(frozen=True)
+class ReadScope:
+    """What decides the shape of a member's statements. Members with equal scopes share them."""
+
+    role: Role
+    logbook_ids: tuple[UUID, ...] | None
+
+    @classmethod
+    def from_access(cls, access: Access) -> Self:
+        return cls(access.role, None if access.logbook_ids is None else tuple(access.logbook_ids))
+
+    def create_parameterized_access(self) -> Access:
+        """Return an `Access` whose IDs are the SQL parameters `workspace_id` and `user_id`."""
+        return Access(
+            workspace_id=cast(UUID, bindparam("workspace_id", type_=Uuid)),
+            user_id=cast(UUID, bindparam("user_id", type_=Uuid)),
+            role=self.role,
+            logbook_ids=None if self.logbook_ids is None else list(self.logbook_ids),
+            access_version=0,
+        )
+
+
+def get_parameters(access: Access) -> dict[str, UUID]:
+    return {"workspace_id": access.workspace_id, "user_id": access.user_id}
 
 
 def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
@@ -63,7 +93,8 @@ def format_record(fields: Subquery) -> ColumnElement[str]:
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
-def build_records_query(access: Access, entity_type: EntityType) -> Executable:
+def build_records_query(scope: ReadScope, entity_type: EntityType) -> Executable:
+    access = scope.create_parameterized_access()
     definition = ENTITY_DEFINITIONS[entity_type]
     fields = filter_by_ids(select_readable_records(access, definition), definition.model).subquery()
     return select(fields.c.id, format_record(fields))
@@ -74,7 +105,7 @@ def load_records(
 ) -> dict[UUID, str]:
     """Return the JSON of each of `record_ids` that exists and that the caller may read."""
     rows = session.execute(
-        build_records_query(access, entity_type),
-        {"workspace_id": access.workspace_id, "ids": list(record_ids)},
+        build_records_query(ReadScope.from_access(access), entity_type),
+        {**get_parameters(access), "ids": list(record_ids)},
     )
     return dict(rows.all())

@@ -1,6 +1,6 @@
 """The membership that scopes every read and write of a workspace."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, select, true
@@ -19,7 +19,7 @@ class Access:
     user_id: UUID
     role: Role
     # A collaborator's logbooks. None grants every logbook.
-    logbook_ids: list[UUID] | None = field(hash=False)
+    logbook_ids: list[UUID] | None
     access_version: int
 
     def has_permission(self, permission: Permission) -> bool:
