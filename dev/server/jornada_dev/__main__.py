@@ -42,7 +42,7 @@ def restore_dump(dump_path: Path) -> None:
 
 @cli.command("seed")
 def seed_demo() -> None:
-    """Create the demo workspace if it is absent."""
+    """Create the demo workspace, unless its people exist."""
     with TestClient(app) as client:
         create_demo_workspace(client, app.state.runtime)
 

@@ -89,7 +89,7 @@ class Author:
         clip = {
             "type": "audio",
             "comment": "",
-            "duration_ms": 4900,
+            "duration_ms": 5300,
             "waveform": [25 + index * index * 37 % 70 for index in range(48)],
             "corrected_transcript": "Formation is dry and firm. Blinding can go in tomorrow at seven.",
         }

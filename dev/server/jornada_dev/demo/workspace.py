@@ -5,9 +5,10 @@ from pathlib import Path
 from uuid import UUID
 
 from fastapi.testclient import TestClient
+from sqlalchemy import select
 
+from jornada.auth.models import User
 from jornada.runtime import Runtime
-from jornada.workspaces.models import Workspace
 from jornada_dev import accounts
 from jornada_dev.demo import records
 from jornada_dev.demo.author import TIME_ZONE, WORKSPACE_ID, Author, get_past_time
@@ -22,10 +23,16 @@ LOGBOOKS = (
 
 
 def create_demo_workspace(client: TestClient, runtime: Runtime) -> None:
-    with runtime.begin_snapshot() as session:
-        if session.get(Workspace, WORKSPACE_ID) is not None:
-            return
     people = json.loads(PEOPLE_PATH.read_text())
+    with runtime.begin_snapshot() as session:
+        if session.scalar(select(User.id).where(User.email.in_(person["email"] for person in people))):
+            return
+    with runtime.begin_transaction() as transaction:
+        # An avatar's colour comes from the ID, and these IDs give five different ones.
+        transaction.session.add_all(
+            User(id=UUID(person["id"]), email=person["email"], display_name=person["display_name"])
+            for person in people
+        )
     ana, dana, luis, sam, julia = (
         Author(client, accounts.sign_in_user(runtime, person["email"], person["display_name"]))
         for person in people
