@@ -2,6 +2,7 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useNow } from '../../hooks/useNow';
 import { capitalize, formatDate, formatDay } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { Row, Text } from '../ui';
@@ -9,6 +10,8 @@ import { Row, Text } from '../ui';
 /** `Today · Mon 11 Jan`, `Friday · 8 Jan` or `2 Jan · Saturday`, with the day's entry count. */
 export function DayHeading({ date, entryCount }: { date: string; entryCount?: number }) {
   const { t } = useTranslation();
+  // Turns Today into Yesterday at midnight.
+  useNow();
   const name = formatDay(date);
   const shortDate = formatDate(date);
   const weekday = capitalize(moment(date).format('dddd'));

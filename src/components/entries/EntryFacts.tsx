@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { EntryContent } from '../../api/types';
-import { useRecord } from '../../hooks/useLocalQuery';
+import { useTask } from '../../hooks/useTasks';
 import { listEntryFacts, type FactName } from '../../i18n/entryTexts';
 import { Icon, ListGroup, Text, type IconName } from '../ui';
 import { FactRow, PersonValue } from './FactRow';
@@ -24,7 +24,7 @@ const FACT_ICONS: Record<FactName, IconName> = {
 function ProgressRow({ progress }: { progress: NonNullable<EntryContent['progress']> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: task } = useRecord('task', progress.task_id);
+  const { data: task } = useTask(progress.task_id);
   if (!task) {
     return (
       <FactRow icon="trending-up" label={t('entries.fields.progress')}>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import type { Logbook } from '../../api/types';
 import { listVisiblePhotos } from '../../domain/entries/attachments';
 import { useEntryCount, useRecentEntries } from '../../hooks/useEntries';
 import { useMembers } from '../../hooks/useMembers';
+import { useNow } from '../../hooks/useNow';
 import { getEntryTitle } from '../../i18n/entryTexts';
 import { formatTimeAgo } from '../../i18n/format';
 import type { LogbookStatistics } from '../../repositories/logbookRepository';
@@ -24,7 +24,7 @@ function RecentActivity({ logbook }: { logbook: Logbook }) {
   const { t } = useTranslation();
   const { isSolo, getPerson } = useMembers();
   const entries = useRecentEntries(logbook.id);
-  const today = moment().format('YYYY-MM-DD');
+  const today = useNow().date;
   const todayCount = useEntryCount({ logbook_id: logbook.id, date_from: today, date_to: today });
   const photos = entries.flatMap(entry => listVisiblePhotos(entry.content.attachments));
   const authors = [...new Set(entries.map(entry => entry.author_id))].map(getPerson);
@@ -72,6 +72,8 @@ interface LogbookCardProps {
 export function LogbookCard({ logbook, statistics, showsRecentActivity }: LogbookCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Keeps the time since the last activity current.
+  useNow();
   return (
     <Card
       onPress={() => navigation.navigate('EntryList', { logbookId: logbook.id })}

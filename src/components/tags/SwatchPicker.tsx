@@ -36,10 +36,11 @@ export function SwatchPicker({ label, color, onChange }: SwatchPickerProps) {
 
 const styles = StyleSheet.create({
   swatch: {
-    width: sizes.touchTarget,
+    flexGrow: 1,
+    flexBasis: '21%',
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.full,
+    borderRadius: radius.md,
   },
 });

@@ -27,6 +27,8 @@ export const ENTRY_SCHEMA = [
   // It also covers the entry count and the last activity, so that neither reads a table row.
   `CREATE INDEX entries_by_logbook
     ON entries (logbook_id, workspace_id, is_deleted, local_timestamp, id, edited_at)`,
+  // A search of all logbooks reads in this order, and so stops at its first full page.
+  'CREATE INDEX entries_by_time ON entries (workspace_id, local_timestamp, id) WHERE is_deleted = 0',
   `CREATE INDEX entries_by_currency
     ON entries (logbook_id, workspace_id, is_deleted, currency, amount_direction, amount_cents)
     WHERE currency IS NOT NULL`,
@@ -34,7 +36,10 @@ export const ENTRY_SCHEMA = [
     ON entries (supplier_key, workspace_id, is_deleted, local_timestamp)
     WHERE supplier_key IS NOT NULL`,
   `CREATE INDEX entries_by_subject
-    ON entries (kind, subject_key, unit_key, workspace_id, logbook_id, is_deleted, local_timestamp, signed_quantity)
+    ON entries (
+      kind, subject_key, unit_key, workspace_id, logbook_id, is_deleted, local_timestamp, id,
+      signed_quantity
+    )
     WHERE subject_key IS NOT NULL`,
   'CREATE INDEX entries_by_task ON entries (task_id) WHERE task_id IS NOT NULL',
   "CREATE INDEX entries_unsynced ON entries (workspace_id) WHERE sync_state <> 'synced'",
