@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { ApiUser, requestJson } from './api';
+import { buildTaskFields } from './tasks';
 
 function getMemberPath(user: ApiUser) {
   return `/workspaces/${user.workspace.id}/members/${user.id}`;
@@ -31,15 +32,7 @@ export function addComment(author: ApiUser, entry, text: string, mentionedUsers:
 }
 
 export function assignTask(admin: ApiUser, logbook, assignee: ApiUser, title: string) {
-  return admin.applyChange('task', 'create_task', {
-    logbook_id: logbook.id,
-    title,
-    instructions: '',
-    assignee_id: assignee.id,
-    schedule: { start_date: null, due_date: '2099-01-01', due_time: null, time_zone: 'UTC' },
-    repeat: null,
-    checklist: [],
-  });
+  return admin.applyChange('task', 'create_task', buildTaskFields(logbook, assignee, { title }));
 }
 
 export async function createSupportStaff(displayName = 'Marta Gil') {

@@ -24,7 +24,7 @@ const OWNER_PERMISSIONS = [...ADMIN_PERMISSIONS, 'manage_plan', 'delete_workspac
 
 export type Permission = (typeof OWNER_PERMISSIONS)[number];
 
-const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
+export const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
   viewer: VIEWER_PERMISSIONS,
   member: MEMBER_PERMISSIONS,
   admin: ADMIN_PERMISSIONS,

@@ -33,8 +33,9 @@ function getRecordPath({ entry_id, task_id }: Pick<Activity, 'entry_id' | 'task_
 function describeSubject({ kind, subject }: Activity | InboxItem): string | null {
   switch (kind) {
     case 'member_joined':
+      return t('activity.role', { role: t(`common.roles.${subject as Role}`) });
     case 'role_changed':
-      return t(`common.roles.${subject as Role}`);
+      return t('activity.newRole', { role: t(`common.roles.${subject as Role}`) });
     case 'member_left':
     case 'member_removed':
       return null;

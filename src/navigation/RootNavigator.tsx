@@ -11,6 +11,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { InboxNotifier } from '../components/activity/InboxNotifier';
 import { UpgradePrompt } from '../components/billing/UpgradePrompt';
+import { InvitationNotifier } from '../components/members/InvitationNotifier';
 import { ErrorBoundary } from '../components/shell/ErrorBoundary';
 import { SidebarLayout } from '../components/shell/Sidebar';
 import { SupportNotifier } from '../components/support/SupportNotifier';
@@ -117,6 +118,7 @@ export function RootNavigator({ initialPath }: { initialPath?: string }) {
         <>
           <UpgradePrompt />
           <InboxNotifier />
+          <InvitationNotifier />
           <SupportNotifier />
           <TaskReminders />
         </>

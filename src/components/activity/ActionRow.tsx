@@ -56,7 +56,7 @@ export function ActionRow({
       <View>
         <Avatar person={actor} />
         <View style={styles.kindIcon}>
-          <IconTile name={icon} tone={tone} size={22} />
+          <IconTile name={icon} tone={tone} size={24} />
         </View>
       </View>
       <Stack gap="xxs" fill>
@@ -99,8 +99,8 @@ const useStyles = createStyles(colors => ({
   },
   kindIcon: {
     position: 'absolute',
-    right: -spacing.sm,
-    bottom: -spacing.sm,
+    right: -10,
+    bottom: -14,
     padding: spacing.xxs,
     borderRadius: radius.full,
     backgroundColor: colors.surface,

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
-import { useAccount } from '../../store/contexts';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useSettingsStore } from '../../store/settingsStore';
 import { spacing } from '../../theme';
 import { Notice } from '../ui';
@@ -11,13 +10,9 @@ import { Notice } from '../ui';
 /** Offers notifications until the user has answered the system's question. */
 export function NotificationPermissionNotice() {
   const { t } = useTranslation();
-  const { notifications } = useAccount().platform;
   const isEnabled = useSettingsStore(settings => settings.showsInboxNotifications);
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => notifications.getPermission(),
-  });
-  const requestPermission = useAction(() => notifications.requestPermission().finally(refetch));
+  const { permission, requestPermission } = useNotificationPermission();
+  const request = useAction(requestPermission);
 
   if (!isEnabled || permission !== 'undetermined') {
     return null;
@@ -27,7 +22,7 @@ export function NotificationPermissionNotice() {
       <Notice
         icon="notifications-outline"
         message={t('activity.permission.message')}
-        action={{ label: t('activity.permission.action'), onPress: requestPermission.run }}
+        action={{ label: t('activity.permission.action'), onPress: request.run }}
       />
     </View>
   );

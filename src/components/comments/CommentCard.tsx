@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { splitMentions } from '../../domain/comments/mentions';
 import { useAction } from '../../hooks/useAction';
@@ -9,9 +8,9 @@ import { formatDayAndTime } from '../../i18n/format';
 import type { Local } from '../../repositories/recordRepository';
 import { useWorkspace } from '../../store/contexts';
 import { requestConfirmation } from '../../store/feedbackStore';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, radius, sizes, spacing } from '../../theme';
 import { deleteComment } from '../../usecases/comments';
-import { Avatar, Card, Icon, IconButton, Notice, Pill, Row, Stack, Text } from '../ui';
+import { Avatar, Card, Icon, Notice, Pill, Row, Stack, Text, Touchable } from '../ui';
 
 interface CommentCardProps {
   comment: Local<'comment'>;
@@ -83,14 +82,13 @@ export function CommentCard({ comment, isNew }: CommentCardProps) {
             </Text>
           </Stack>
           {canDelete && !isRefused && (
-            <View style={styles.deleteButton}>
-              <IconButton
-                icon="trash-outline"
-                color="muted"
-                label={t('comments.delete.action', { name: author.display_name })}
-                onPress={remove.run}
-              />
-            </View>
+            <Touchable
+              aria-label={t('comments.delete.action', { name: author.display_name })}
+              onPress={() => remove.run()}
+              style={styles.deleteButton}
+            >
+              <Icon name="trash-outline" size={16} color="muted" />
+            </Touchable>
           )}
         </Row>
         {isRefused && (
@@ -111,5 +109,13 @@ export function CommentCard({ comment, isNew }: CommentCardProps) {
 const useStyles = createStyles(colors => ({
   card: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 10 },
   ownMention: { backgroundColor: colors.infoTint },
-  deleteButton: { marginTop: -10, marginRight: -spacing.md },
+  deleteButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    marginTop: -10,
+    marginRight: -spacing.md,
+  },
 }));

@@ -4,6 +4,8 @@ export const en = {
   everyone: 'Everyone',
   logbook: 'Logbook',
   untitled: 'Entry without a title',
+  role: 'Role: {{role}}',
+  newRole: 'New role: {{role}}',
   noMatches: 'There is no activity with these filters.',
   clearFilters: 'Clear filters',
   empty: {
@@ -62,6 +64,8 @@ export const es: typeof en = {
   everyone: 'Todos',
   logbook: 'Bitácora',
   untitled: 'Registro sin título',
+  role: 'Rol: {{role}}',
+  newRole: 'Nuevo rol: {{role}}',
   noMatches: 'No hay actividad con estos filtros.',
   clearFilters: 'Quitar filtros',
   empty: {

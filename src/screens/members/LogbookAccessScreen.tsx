@@ -78,6 +78,7 @@ export function LogbookAccessScreen({ route }: ScreenProps<'LogbookAccess'>) {
   const { data: logbook } = useRecord('logbook', logbookId);
   const readers = useMembers().listLogbookMembers(logbookId);
   const isOnline = useIsOnline();
+  const describeLogbooks = useDescribeLogbooks();
   const [editedMember, setEditedMember] = useState<Member | null>(null);
   const canManage = can('manage_members');
 
@@ -114,7 +115,11 @@ export function LogbookAccessScreen({ route }: ScreenProps<'LogbookAccess'>) {
                   <MemberRow
                     key={member.id}
                     member={member}
-                    subtitle={member.email}
+                    subtitle={
+                      member.logbook_ids
+                        ? describeLogbooks(member.logbook_ids)
+                        : t('members.allLogbooks')
+                    }
                     onEdit={setEditedMember}
                   />
                 ))}
