@@ -1,4 +1,4 @@
-export const TABS = [
+export const WORK_TABS = [
   { name: 'Logbooks', labelKey: 'common.tabs.logbooks', icon: 'book-outline', activeIcon: 'book' },
   {
     name: 'Tasks',
@@ -7,10 +7,13 @@ export const TABS = [
     activeIcon: 'checkbox',
   },
   { name: 'Search', labelKey: 'common.tabs.search', icon: 'search-outline', activeIcon: 'search' },
-  {
-    name: 'Settings',
-    labelKey: 'common.tabs.settings',
-    icon: 'settings-outline',
-    activeIcon: 'settings',
-  },
 ] as const;
+
+export const SETTINGS_TAB = {
+  name: 'Settings',
+  labelKey: 'common.tabs.settings',
+  icon: 'settings-outline',
+  activeIcon: 'settings',
+} as const;
+
+export const TABS = [...WORK_TABS, SETTINGS_TAB];

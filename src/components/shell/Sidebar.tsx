@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLogbookStatistics } from '../../hooks/useEntries';
 import { useRecords } from '../../hooks/useLocalQuery';
 import { formatCount } from '../../i18n/format';
-import { TABS } from '../../navigation/tabs';
+import { SETTINGS_TAB, WORK_TABS, type TABS } from '../../navigation/tabs';
 import { useWorkspace } from '../../store/contexts';
 import { createStyles, radius, sizes, spacing, useIsWide } from '../../theme';
 import { getCurrentPlan } from '../../domain/plans';
@@ -79,6 +79,20 @@ function Sidebar({ state, dispatch }: SidebarProps) {
       ? null
       : ((homeRoute && getFocusedRouteNameFromRoute(homeRoute)) ?? 'Logbooks');
 
+  function renderTab(tab: (typeof TABS)[number]) {
+    return (
+      <SidebarItem
+        key={tab.name}
+        icon={activeTabName === tab.name ? tab.activeIcon : tab.icon}
+        label={t(tab.labelKey)}
+        isActive={activeTabName === tab.name}
+        onPress={() => dispatch(StackActions.popTo('Home', { screen: tab.name }))}
+      >
+        {tab.name === 'Tasks' && <OpenTaskCount />}
+      </SidebarItem>
+    );
+  }
+
   function openOverHome(name: string, params?: object) {
     dispatch(CommonActions.reset({ index: 1, routes: [{ name: 'Home' }, { name, params }] }));
   }
@@ -106,23 +120,14 @@ function Sidebar({ state, dispatch }: SidebarProps) {
         <Icon name="chevron-down" size={16} />
       </Touchable>
       <ScrollView contentContainerStyle={styles.items}>
-        {TABS.map(tab => (
-          <SidebarItem
-            key={tab.name}
-            icon={activeTabName === tab.name ? tab.activeIcon : tab.icon}
-            label={t(tab.labelKey)}
-            isActive={activeTabName === tab.name}
-            onPress={() => dispatch(StackActions.popTo('Home', { screen: tab.name }))}
-          >
-            {tab.name === 'Tasks' && <OpenTaskCount />}
-          </SidebarItem>
-        ))}
+        {WORK_TABS.map(renderTab)}
         <SidebarItem
           icon={isReportOpen ? 'document-text' : 'document-text-outline'}
           label={t('common.tabs.reports')}
           isActive={isReportOpen}
           onPress={() => openOverHome('ReportBuilder', {})}
         />
+        {renderTab(SETTINGS_TAB)}
         {activeLogbooks.length > 0 && (
           <Text variant="sectionLabel" color="muted" style={styles.sectionLabel}>
             {t('common.tabs.logbooks')}

@@ -27,7 +27,7 @@ function Circle({ text, color, size }: { text: string; color: string; size: numb
         variant="badge"
         color="onPrimary"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.4, lineHeight: size }}
+        style={{ fontSize: size * 0.38, lineHeight: size }}
       >
         {text}
       </Text>
@@ -42,7 +42,7 @@ export function Avatar({ person, size = 40 }: { person: Person; size?: number })
   );
 }
 
-const STACK_AVATAR_SIZE = 26;
+const STACK_AVATAR_SIZE = 28;
 const MAX_STACK_COUNT = 5;
 
 export function AvatarStack({ people }: { people: Person[] }) {
