@@ -33,7 +33,7 @@ export function useAudioPlayer(clip: AudioAttachment): AudioPlayer {
   async function openPlayback() {
     const uri = await media.getUri(workspace.id, clip.id, 'original');
     const opened = await platform.audio.startPlayback(
-      { uri, mime: clip.mime, positionMs },
+      { uri, positionMs },
       {
         onProgress: setPositionMs,
         onEnded: () => {

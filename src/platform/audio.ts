@@ -30,7 +30,6 @@ export interface Playback {
 
 export interface PlaybackSource {
   uri: string;
-  mime: string;
   positionMs: number;
 }
 

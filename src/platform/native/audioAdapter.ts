@@ -16,6 +16,7 @@ import {
   type RecordingListener,
 } from '../audio';
 import type { PickedFile } from '../types';
+import { deleteIfPresent } from './fileStore';
 
 /** Both platforms default to AAC in MP4. Ten minutes at this rate take 4.8 MB. */
 const AUDIO_SETTINGS: AudioSet = {
@@ -38,20 +39,10 @@ async function requireMicrophone(): Promise<void> {
   }
 }
 
-function createTemporaryFile(extension: string): File {
-  return new File(Paths.cache, `audio-${createUuid()}.${extension}`);
-}
-
-function deleteIfPresent(file: File): void {
-  if (file.exists) {
-    file.delete();
-  }
-}
-
 async function startRecording(listener: RecordingListener): Promise<Recording> {
   await requireMicrophone();
   const sound = createSound();
-  const file = createTemporaryFile('m4a');
+  const file = new File(Paths.cache, `recording-${createUuid()}.m4a`);
   let progressTimer: ReturnType<typeof setTimeout> | undefined;
   let isPaused = false;
   let stopResult: Promise<PickedFile> | null = null;
@@ -71,6 +62,7 @@ async function startRecording(listener: RecordingListener): Promise<Recording> {
   });
   // The recorder takes a file system path, not a URI.
   await sound.startRecorder(decodeURI(file.uri).replace('file://', ''), AUDIO_SETTINGS, true);
+  restartProgressTimer();
 
   // An MP4 file is unreadable until it is closed, and the system may kill an app in the background.
   const appStateSubscription = AppState.addEventListener('change', state => {
@@ -121,22 +113,19 @@ async function startPlayback(
   listener: PlaybackListener,
 ): Promise<Playback> {
   const sound = createSound();
-  // iOS picks the decoder by the file's extension, and stored media files have none.
-  const copy = createTemporaryFile(source.mime === 'audio/wav' ? 'wav' : 'm4a');
 
   async function release() {
     sound.removePlayBackListener();
     sound.removePlaybackEndListener();
     await sound.stopPlayer();
-    deleteIfPresent(copy);
   }
 
   sound.setSubscriptionDuration(PROGRESS_INTERVAL_MS / 1000);
+  // iOS stops its progress timer for good if it finds no listener, so this precedes the start.
   sound.addPlayBackListener(({ currentPosition }) => listener.onProgress(currentPosition));
   sound.addPlaybackEndListener(() => listener.onEnded());
   try {
-    await new File(source.uri).copy(copy);
-    await sound.startPlayer(copy.uri);
+    await sound.startPlayer(source.uri);
     if (source.positionMs > 0) {
       await sound.seekToPlayer(source.positionMs);
     }
