@@ -25,7 +25,7 @@ defineScenes('settings', async ({ t, openDevice, capture }) => {
 
   for (const name of SCREEN_NAMES) {
     await page.goto(`/settings/${name}`);
-    await expect(page.getByRole('button', { name: t('common.back') })).toBeVisible();
+    await expect(page.getByRole('button', { name: t('common.back'), exact: true })).toBeVisible();
     await capture(page, name);
   }
 });

@@ -15,7 +15,7 @@ export function ProBenefits() {
       {BENEFITS.map(({ name, icon }) => (
         <Row key={name} gap="md">
           <IconTile name={icon} tone="violet" size={34} />
-          <Text>{t(`billing.benefits.${name}`)}</Text>
+          <Text variant="secondary">{t(`billing.benefits.${name}`)}</Text>
         </Row>
       ))}
     </Stack>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,12 +14,13 @@ const ANY = 'any';
 interface TaskFilterChipsProps {
   filter: TaskFilter;
   onChange: (filter: TaskFilter) => void;
+  /** Left out while the list has nothing to select. */
+  onStartSelection?: () => void;
 }
 
-/** An admin's filters, and the way to the week view. */
-export function TaskFilterChips({ filter, onChange }: TaskFilterChipsProps) {
+/** An admin's filters. */
+export function TaskFilterChips({ filter, onChange, onStartSelection }: TaskFilterChipsProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { userId } = useWorkspace();
   const members = useAssignableMembers([]);
   const getAssignee = useAssigneeLookup();
@@ -60,11 +60,7 @@ export function TaskFilterChips({ filter, onChange }: TaskFilterChipsProps) {
           isSelected={logbookId !== undefined}
           onPress={() => setOpenSheet('logbook')}
         />
-        <Chip
-          icon="calendar-outline"
-          label={t('tasks.week.title')}
-          onPress={() => navigation.navigate('TaskWeek')}
-        />
+        {onStartSelection && <Chip label={t('tasks.selection.start')} onPress={onStartSelection} />}
       </ChipRow>
       {openSheet === 'assignee' && (
         <OptionSheet<string | null>

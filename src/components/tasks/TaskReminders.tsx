@@ -1,17 +1,16 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { planReminders } from '../../domain/tasks/reminders';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { formatTime } from '../../i18n/format';
 import { listAssignedTasks, TASK_TABLES } from '../../repositories/taskRepository';
+import { scheduleTaskReminders } from '../../services/taskReminders';
 import { useWorkspace } from '../../store/contexts';
 import { useSettingsStore } from '../../store/settingsStore';
 
 /** Keeps the scheduled reminders equal to the open tasks of the user, in all their workspaces. */
 export function TaskReminders() {
-  const { t } = useTranslation();
+  const { language } = useTranslation().i18n;
   const { userId, platform } = useWorkspace();
   const isEnabled = useSettingsStore(settings => settings.showsTaskReminders);
   const { permission } = useNotificationPermission();
@@ -22,22 +21,12 @@ export function TaskReminders() {
   );
 
   useEffect(() => {
-    if (tasks === undefined || permission !== 'granted') {
-      return;
+    if (tasks && permission === 'granted') {
+      scheduleTaskReminders(tasks, platform.notifications).catch((error: Error) =>
+        platform.crashReporter.recordError(error),
+      );
     }
-    const reminders = planReminders(isEnabled ? tasks : [], Date.now()).map(({ task, fireAt }) => ({
-      id: task.id,
-      title: task.title,
-      body: task.schedule.due_time
-        ? t('tasks.reminders.dueAt', { time: formatTime(task.due_at) })
-        : t('tasks.reminders.dueToday'),
-      path: `/tasks/${task.id}`,
-      fireAt,
-    }));
-    platform.notifications
-      .replaceReminders(reminders)
-      .catch((error: Error) => platform.crashReporter.recordError(error));
-  }, [tasks, isEnabled, permission, platform, t]);
+  }, [tasks, isEnabled, language, permission, platform]);
 
   return null;
 }

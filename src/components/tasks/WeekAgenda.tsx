@@ -147,6 +147,7 @@ export function WeekAgenda(props: WeekLayoutProps) {
   const styles = useStyles();
   const [dayIndex, setDayIndex] = useState(getIsoWeekday(now.date) - 1);
   const itemCount = countDayItems(rows, dayIndex);
+  const hasWork = (row: WeekRow) => countDayItems([row], dayIndex) + row.overdueTasks.length > 0;
   return (
     <>
       <Row role="tablist" gap="xs" style={styles.dayTabs}>
@@ -162,7 +163,7 @@ export function WeekAgenda(props: WeekLayoutProps) {
         ))}
       </Row>
       <FlatList
-        data={rows}
+        data={[...rows.filter(hasWork), ...rows.filter(row => !hasWork(row))]}
         keyExtractor={row => String(row.assigneeId)}
         initialNumToRender={5}
         windowSize={5}

@@ -69,7 +69,7 @@ export const en = {
     clearable: 'Safe to clear',
     clearableHint: 'Already in the cloud',
     kept: 'Always kept',
-    keptHint: 'Previews, and files that aren’t uploaded yet',
+    keptHint: 'Previews and unsent files',
     clear: 'Clear {{size}}',
     nothingToClear: 'Nothing to clear',
     clearTitle: 'Clear downloaded files?',

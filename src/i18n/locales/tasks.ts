@@ -64,7 +64,7 @@ export const en = {
     createLogbook: 'Create a logbook',
   },
   selection: {
-    start: 'Select tasks',
+    start: 'Select',
     count_one: '{{count, number}} selected',
     count_other: '{{count, number}} selected',
     all: 'Select all',
@@ -86,7 +86,7 @@ export const en = {
     title: 'Title',
     titlePlaceholder: 'What needs doing?',
     instructions: 'Instructions',
-    instructionsPlaceholder: 'Where, with what, and what to watch out for',
+    instructionsPlaceholder: 'Where, how, and what to watch for',
     logbook: 'Logbook',
     assignee: 'Assignee',
     dueDate: 'Due date',
@@ -270,7 +270,7 @@ export const es: typeof en = {
     createLogbook: 'Crear una bitácora',
   },
   selection: {
-    start: 'Seleccionar tareas',
+    start: 'Seleccionar',
     count_one: '{{count, number}} seleccionada',
     count_other: '{{count, number}} seleccionadas',
     all: 'Marcar todas',

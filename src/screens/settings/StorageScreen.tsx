@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { UsageMeter } from '../../components/billing/UsageMeter';
 import {
@@ -11,6 +12,7 @@ import {
   ScrollContent,
   Section,
   SkeletonList,
+  Text,
 } from '../../components/ui';
 import { getCurrentPlan } from '../../domain/plans';
 import { useAction } from '../../hooks/useAction';
@@ -19,6 +21,14 @@ import { formatBytes } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWorkspace } from '../../store/contexts';
 import { requestConfirmation, showToast } from '../../store/feedbackStore';
+
+function SizeText({ bytes }: { bytes: number }) {
+  return (
+    <Text variant="secondaryStrong" color="muted" isNumeric style={styles.size}>
+      {formatBytes(bytes)}
+    </Text>
+  );
+}
 
 function DeviceStorage({
   totalBytes,
@@ -44,18 +54,18 @@ function DeviceStorage({
   return (
     <>
       <ListGroup>
-        <ListRow title={t('settings.storage.total')} value={formatBytes(totalBytes)} />
+        <ListRow title={t('settings.storage.total')} trailing={<SizeText bytes={totalBytes} />} />
         <ListRow
           icon="cloud-done-outline"
           title={t('settings.storage.clearable')}
           subtitle={t('settings.storage.clearableHint')}
-          value={size}
+          trailing={<SizeText bytes={evictableBytes} />}
         />
         <ListRow
           icon="lock-closed-outline"
           title={t('settings.storage.kept')}
           subtitle={t('settings.storage.keptHint')}
-          value={formatBytes(totalBytes - evictableBytes)}
+          trailing={<SizeText bytes={totalBytes - evictableBytes} />}
         />
       </ListGroup>
       <Button
@@ -105,3 +115,5 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ size: { flexShrink: 0 } });

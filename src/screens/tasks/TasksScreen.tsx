@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { TabHeader } from '../../components/shell/TabHeader';
 import { TaskDetailView } from '../../components/tasks/TaskDetailView';
@@ -18,7 +19,6 @@ import {
   Button,
   EmptyState,
   FloatingButton,
-  IconButton,
   Row,
   Screen,
   ScrollContent,
@@ -55,6 +55,7 @@ function TaskBrowser({ openTaskId, onOpenTask }: TaskBrowserProps) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const list = useTaskList(listName, filter, now);
   const tasks = list.sections?.flatMap(section => section.data) ?? [];
+  const canSelect = listName === 'open' && tasks.length > 0 && !selectedIds;
   const isFiltered = filter.assigneeId !== undefined || filter.logbookId !== undefined;
 
   function openForm() {
@@ -66,10 +67,16 @@ function TaskBrowser({ openTaskId, onOpenTask }: TaskBrowserProps) {
 
   const listHeader = (
     <Stack gap="sm">
-      {canManage && <TaskFilterChips filter={filter} onChange={setFilter} />}
+      {canManage && (
+        <TaskFilterChips
+          filter={filter}
+          onChange={setFilter}
+          onStartSelection={canSelect ? () => setSelectedIds(new Set()) : undefined}
+        />
+      )}
       {!selectedIds && (
-        <Row gap="xs">
-          <Stack fill>
+        <Row wrap>
+          <Stack style={styles.listPicker}>
             <SegmentedControl
               label={t('tasks.lists.label')}
               options={TASK_LIST_NAMES.map(value => ({ value, label: t(`tasks.lists.${value}`) }))}
@@ -78,12 +85,12 @@ function TaskBrowser({ openTaskId, onOpenTask }: TaskBrowserProps) {
             />
           </Stack>
           {canManage && (
-            <IconButton
-              icon="checkmark-circle-outline"
-              color="secondary"
-              label={t('tasks.selection.start')}
-              disabled={listName !== 'open' || tasks.length === 0}
-              onPress={() => setSelectedIds(new Set())}
+            <Button
+              size="compact"
+              variant="secondary"
+              icon="calendar-outline"
+              label={t('tasks.week.title')}
+              onPress={() => navigation.navigate('TaskWeek')}
             />
           )}
         </Row>
@@ -174,3 +181,5 @@ export function TasksScreen({ route, navigation }: BottomTabScreenProps<TabParam
     />
   );
 }
+
+const styles = StyleSheet.create({ listPicker: { flexGrow: 1, maxWidth: '100%' } });
