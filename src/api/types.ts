@@ -25,6 +25,11 @@ export type Comment = RecordOf<'comment'>;
 export type Signature = RecordOf<'signature'>;
 export type Task = RecordOf<'task'>;
 
+export type EntryImport = Schemas['ImportView'];
+export type ImportOptions = Schemas['ImportOptions'];
+export type ImportPreview = Schemas['ImportPreview'];
+export type WorkspaceExport = Schemas['ExportView'];
+
 export type EntryContent = Schemas['EntryContent'];
 export type EntryEdits = Schemas['EntryEdits'];
 export type EntryKind = EntryContent['details']['kind'];

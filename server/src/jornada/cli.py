@@ -12,6 +12,7 @@ import typer
 from jornada.app import create_routes
 from jornada.billing.plans import get_plan
 from jornada.errors import ApiError
+from jornada.imports.cli import preview_import
 from jornada.migration import migrate_database
 from jornada.operations import administration
 from jornada.production.environment import create_services, load_settings
@@ -80,3 +81,6 @@ def set_support_staff(email: str, revoke: Annotated[bool, typer.Option("--revoke
 def print_openapi() -> None:
     """Print the API's OpenAPI document."""
     typer.echo(json.dumps(create_routes().openapi(), indent=2))
+
+
+cli.command("preview-import")(preview_import)

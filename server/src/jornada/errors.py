@@ -79,6 +79,11 @@ class ErrorCode(StrEnum):
 
     # Imports
     IMPORT_UNREADABLE = "import_unreadable", 422
+    IMPORT_NOT_UTF8 = "import_not_utf8", 422
+    IMPORT_UNCLOSED_QUOTE = "import_unclosed_quote", 422
+    IMPORT_EMPTY = "import_empty", 422
+    IMPORT_TOO_LARGE = "import_too_large", 422
+    IMPORT_NOT_READY = "import_not_ready", 409
 
     # Plans
     LOGBOOK_LIMIT_REACHED = "logbook_limit_reached", 402

@@ -78,7 +78,16 @@ export const en: Record<ErrorCode, string> = {
   report_template_missing: 'This template is no longer available. Choose another one.',
 
   // Imports
-  import_unreadable: 'This isn’t an Excel or CSV file that can be read.',
+  import_unreadable:
+    'This file can’t be read. Save it as an Excel workbook (.xlsx) without a password, or as CSV, and try again.',
+  import_not_utf8:
+    'This file’s text can’t be read. In your spreadsheet, save it as “CSV UTF-8” or as an Excel workbook (.xlsx), and try again.',
+  import_unclosed_quote:
+    'Row {{row_number}} opens a quotation mark that is never closed. Close or remove it, and try again.',
+  import_empty: 'This file has no rows.',
+  import_too_large:
+    'An import takes up to 100,000 rows, 200 columns and 25 MB. Split the file and import each part.',
+  import_not_ready: 'This import isn’t ready for that yet.',
 
   // Plans
   logbook_limit_reached: 'The free plan includes 3 logbooks.',
@@ -175,7 +184,16 @@ export const es: typeof en = {
   report_template_missing: 'Esta plantilla ya no está disponible. Elige otra.',
 
   // Imports
-  import_unreadable: 'No es un archivo Excel o CSV que se pueda leer.',
+  import_unreadable:
+    'No se puede leer este archivo. Guárdalo como libro de Excel (.xlsx) sin contraseña, o como CSV, y vuelve a intentarlo.',
+  import_not_utf8:
+    'No se puede leer el texto de este archivo. En tu hoja de cálculo, guárdalo como «CSV UTF-8» o como libro de Excel (.xlsx) y vuelve a intentarlo.',
+  import_unclosed_quote:
+    'La fila {{row_number}} abre unas comillas que no se cierran. Ciérralas o quítalas y vuelve a intentarlo.',
+  import_empty: 'Este archivo no tiene filas.',
+  import_too_large:
+    'Cada importación admite hasta 100 000 filas, 200 columnas y 25 MB. Divide el archivo e importa cada parte.',
+  import_not_ready: 'Esta importación aún no está lista para eso.',
 
   // Plans
   logbook_limit_reached: 'El plan gratuito incluye 3 bitácoras.',

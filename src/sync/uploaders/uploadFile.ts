@@ -1,6 +1,4 @@
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils';
-import { v4 as createUuid } from 'uuid';
-
+import { encodeMultipart } from '../../api/multipart';
 import { AppError, hasErrorCode } from '../../domain/errors';
 import { listFilesOfMedia } from '../../repositories/localFileRepository';
 import type { Upload } from '../../repositories/uploadRepository';
@@ -14,34 +12,18 @@ interface UploadProgress {
   is_uploaded: boolean;
 }
 
-/** Builds the body by hand, because React Native's `FormData` cannot hold bytes. */
-function encodeMultipart(chunk: Uint8Array, boundary: string): Uint8Array {
-  const headerLines = [
-    `--${boundary}`,
-    'Content-Disposition: form-data; name="chunk"; filename="chunk"',
-    'Content-Type: application/octet-stream',
-  ];
-  return concatBytes(
-    utf8ToBytes(`${headerLines.join('\r\n')}\r\n\r\n`),
-    chunk,
-    utf8ToBytes(`\r\n--${boundary}--\r\n`),
-  );
-}
-
 async function sendChunk(
   context: SyncContext,
   upload: Upload,
   offset: number,
   chunk: Uint8Array,
 ): Promise<UploadProgress> {
-  const boundary = createUuid();
   try {
     const { data } = await context.api.send<Partial<UploadProgress> | null>({
       method: 'put',
       url: `/media/${upload.mediaId}`,
       params: { workspace_id: upload.workspaceId, offset },
-      headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
-      data: encodeMultipart(chunk, boundary).buffer,
+      ...encodeMultipart('chunk', chunk),
       signal: context.signal,
       timeout: getTransferTimeout(chunk.length),
     });

@@ -1,6 +1,7 @@
 from collections.abc import Iterator
 from contextlib import closing
 from typing import BinaryIO
+from urllib.parse import quote
 
 from fastapi.responses import StreamingResponse
 
@@ -28,6 +29,14 @@ def build_media_response(file_store: FileStore, media: Media, variant: MediaVari
     return StreamingResponse(
         read_blocks(file_store.open_file(key)), headers={"Content-Type": mime, **headers}
     )
+
+
+def build_attachment_response(file: BinaryIO, name: str, mime: str, byte_count: int) -> StreamingResponse:
+    headers = {
+        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(name, safe='')}",
+        "Content-Length": str(byte_count),
+    }
+    return StreamingResponse(read_blocks(file), media_type=mime, headers=headers)
 
 
 def read_blocks(file: BinaryIO) -> Iterator[bytes]:
