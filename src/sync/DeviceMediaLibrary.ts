@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { MediaReference } from '../api/types';
 import { AppError, hasErrorCode } from '../domain/errors';
-import { MAX_FILE_BYTES, MEGABYTE } from '../domain/limits';
+import { MAX_FILE_BYTES } from '../domain/limits';
 import type { PickedFile } from '../platform/types';
 import {
   deleteLocalFiles,
@@ -15,16 +15,12 @@ import {
   type LocalFile,
   type RemoteFile,
 } from '../repositories/localFileRepository';
+import { downloadMedia } from './downloadMedia';
 import { isTransientError } from './isTransientError';
-import { getTransferTimeout } from './timing';
 import type { MediaLibrary, MediaVariant, SyncDependencies } from './types';
 
 const MIME_PATTERN = /^[A-Za-z0-9.+_-]{1,100}\/[A-Za-z0-9.+_-]{1,150}$/;
 const ORPHAN_RETENTION_MS = 24 * 60 * 60 * 1000;
-const DOWNLOAD_TIMEOUTS_MS = {
-  original: getTransferTimeout(2 * MEGABYTE),
-  thumbnail: getTransferTimeout(0),
-};
 
 // The phones' audio players choose a decoder by the file's extension.
 const EXTENSIONS_BY_MIME: Record<string, string> = {
@@ -211,24 +207,15 @@ export class DeviceMediaLibrary implements MediaLibrary {
     return download;
   }
 
-  private async downloadFile(
-    { workspaceId, mediaId, variant }: RemoteFile,
-    signal?: AbortSignal,
-  ): Promise<string> {
+  private async downloadFile(remoteFile: RemoteFile, signal?: AbortSignal): Promise<string> {
     const { api, database, files } = this.dependencies;
-    const response = await api.send<ArrayBuffer>({
-      method: 'get',
-      url: `/media/${mediaId}`,
-      params: { workspace_id: workspaceId, variant },
-      responseType: 'arraybuffer',
-      timeout: DOWNLOAD_TIMEOUTS_MS[variant],
-      signal,
-    });
-    const name = getFileName(mediaId, variant, String(response.headers['content-type']));
+    const { mediaId, variant } = remoteFile;
+    const { bytes, mime } = await downloadMedia(api, remoteFile, signal);
+    const name = getFileName(mediaId, variant, mime);
     await database.write(transaction =>
       storeLocalFile(transaction, { mediaId, variant, name, state: 'confirmed' }),
     );
-    await files.writeBytes(name, new Uint8Array(response.data));
+    await files.writeBytes(name, bytes);
     return name;
   }
 }

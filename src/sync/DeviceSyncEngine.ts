@@ -135,11 +135,8 @@ export class DeviceSyncEngine implements SyncEngine {
   }
 
   private handleEvent(event: RealtimeEvent): void {
-    if (event.name === 'access.changed') {
-      this.requestSync('all');
-    } else if (event.workspace_id) {
-      this.requestSync([event.workspace_id]);
-    }
+    const { name, workspace_id: workspaceId } = event;
+    this.requestSync(name === 'access.changed' || workspaceId === null ? 'all' : [workspaceId]);
     this.eventListeners.forEach(listener => listener(event));
   }
 

@@ -1,7 +1,7 @@
 import { Simulation } from './seeded/Simulation';
 
 /** `SEEDS=17` replays one seed, and `SEEDS=1-1000` runs a range. */
-function listSeeds(range = process.env.SEEDS ?? '1-12') {
+function listSeeds(range = process.env.SEEDS ?? '1-20') {
   const [first, last = first] = range.split('-').map(Number);
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }

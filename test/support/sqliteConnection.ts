@@ -8,6 +8,7 @@ import { bindLikeAndroid, requireOldestSyntax } from './oldestSqlite';
 export function openSqliteConnection(path = ':memory:') {
   const sqlite = new Sqlite(path);
   sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
   const statementsBySql = new Map();
 
   function prepareStatement(sql) {

@@ -157,6 +157,24 @@ it('reads a downloaded logbook’s photos offline', async () => {
   );
 });
 
+it('does not store a captive portal’s page as a photo', async () => {
+  const photo = await importPhoto(device.media);
+  await addEntry(device, logbookId, { attachments: [photo] });
+  await device.syncSuccessfully();
+  const otherDevice = await TestDevice.open(owner);
+  const page = {
+    status: 200,
+    data: Buffer.from('<html>'),
+    headers: { 'content-type': 'text/html' },
+  };
+  interceptRequests(otherDevice, '/media', async config => ({ ...page, config }));
+
+  const download = otherDevice.media.readBytes(owner.workspaceId, photo.id);
+
+  await expect(download).rejects.toMatchObject({ code: 'network_unreachable' });
+  expect(await otherDevice.files.listFiles()).toEqual([]);
+});
+
 describe('the clean-up of orphaned files', () => {
   async function cleanUpAfterAWeek() {
     await device.database.write(transaction =>

@@ -73,6 +73,7 @@ export class FaultyDevice {
 
   async deliverRequest(config) {
     const { ledger } = this.simulation;
+    ledger.writeCount += config.method === 'put' ? 1 : 0;
     const response = await sendOverHttp(config).catch(error => {
       if (error.status >= 500) {
         ledger.violations.push(`${config.method} ${config.url} got status ${error.status}.`);

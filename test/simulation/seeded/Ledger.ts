@@ -8,6 +8,8 @@ export class Ledger {
   savedFiles = new Map();
   /** The first final status that the server gave each change. */
   statusesByChangeId = new Map();
+  /** Grows with each upload request, and each change that the server settles or finds invalid. */
+  writeCount = 0;
   violations = [];
 
   createValue() {
@@ -37,6 +39,7 @@ export class Ledger {
   addPushResults(results) {
     for (const { change_id: changeId, status } of results) {
       const finalStatus = this.statusesByChangeId.get(changeId);
+      this.writeCount += [402, 424].includes(status) ? 0 : 1;
       if (status === 500) {
         this.violations.push(`The server failed to apply change ${changeId}.`);
       } else if (finalStatus && finalStatus !== status) {

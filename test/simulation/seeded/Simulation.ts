@@ -7,7 +7,8 @@ import { Ledger } from './Ledger';
 import { Random } from './Random';
 import { USER_ACTIONS } from './userActions';
 
-const STEP_COUNT = 90;
+const MIN_STEP_COUNT = 30;
+const MAX_STEP_COUNT = 80;
 const MAX_SETTLE_ROUND_COUNT = 8;
 const STEP_WEIGHTS = {
   runUserAction: 34,
@@ -31,7 +32,8 @@ export class Simulation {
   /** Returns the violated invariants. */
   async run() {
     await this.createTeam();
-    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
+    const stepCount = this.random.nextInteger(MIN_STEP_COUNT, MAX_STEP_COUNT);
+    for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
       await this[this.random.pickWeighted(STEP_WEIGHTS)](this.random.pickItem(this.devices));
     }
     await this.settle();
@@ -153,19 +155,17 @@ export class Simulation {
     user.access = access;
   }
 
-  /** Syncs every device without faults until a whole round changes nothing. */
+  /** Syncs every device without faults until a whole round writes nothing to the server. */
   async settle() {
     for (const faultyDevice of this.devices) {
       await faultyDevice.stopFaults();
     }
     for (let roundIndex = 0; roundIndex < MAX_SETTLE_ROUND_COUNT; roundIndex++) {
-      let commitCount = 0;
+      const writeCount = this.ledger.writeCount;
       for (const { device } of this.devices) {
-        const unsubscribe = device.database.subscribe(() => commitCount++);
         await device.sync.syncNow();
-        unsubscribe();
       }
-      if (commitCount === 0) {
+      if (this.ledger.writeCount === writeCount) {
         break;
       }
     }

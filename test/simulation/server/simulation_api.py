@@ -1,6 +1,9 @@
 """The development API with small pull pages, and with the defect that `SIMULATED_DEFECT` names."""
 
 import os
+from itertools import chain
+
+import orjson
 
 from jornada.sync import pull, push
 from jornada_dev.api import app
@@ -8,7 +11,7 @@ from jornada_dev.api import app
 __all__ = ["app"]
 
 # A simulated workspace has tens of records, so only small pages make a pull take several.
-pull.MAX_PAGE_ROW_COUNT = 12
+pull.MAX_PAGE_ROW_COUNT = 20
 
 
 def disable_idempotency():
@@ -20,10 +23,12 @@ def make_cursor_skip_rows():
     """Move the cursor of each full page past the first row of the next page."""
     load_page = pull.load_page
 
-    def load_page_and_skip_a_row(session, access, *arguments):
-        page = load_page(session, access, *arguments)
-        next_row = session.execute(pull.build_page_query(access), {"since": int(page["next_since"])}).first()
-        return page | {"next_since": str(next_row.changed_at)} if next_row else page
+    def load_page_and_skip_a_row(session, access, since, clock_timestamp):
+        page = load_page(session, access, since, clock_timestamp)
+        next_page = load_page(session, access, int(page["next_since"]), clock_timestamp)
+        records = chain.from_iterable(orjson.loads(orjson.dumps(next_page["records"])).values())
+        next_since = min((record["changed_at"] for record in records), default=page["next_since"])
+        return page | {"next_since": str(next_since)}
 
     pull.load_page = load_page_and_skip_a_row
 
