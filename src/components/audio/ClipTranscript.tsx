@@ -11,6 +11,8 @@ import { useWorkspace } from '../../store/contexts';
 import { spacing, useColors } from '../../theme';
 import { Button, Icon, Row, Stack, Text, TextPromptSheet } from '../ui';
 
+const MAX_UNCOLLAPSED_LENGTH = 600;
+const COLLAPSED_LINE_COUNT = 5;
 const FAILURE_CAUSES = ['language_unsupported', 'audio_unreadable', 'audio_too_long'] as const;
 
 interface ClipTranscriptProps {
@@ -38,11 +40,7 @@ export function ClipTranscript({ clip, onChange }: ClipTranscriptProps) {
   }
   return (
     <Stack gap="xs">
-      {text ? (
-        <Text selectable variant="secondary" color="secondary">
-          {text}
-        </Text>
-      ) : null}
+      {text ? <TranscriptText text={text} /> : null}
       <Row justify="space-between" gap="xs" wrap>
         {isCorrected ? (
           <StatusText message={t('audio.transcript.corrected')} />
@@ -83,6 +81,34 @@ export function ClipTranscript({ clip, onChange }: ClipTranscriptProps) {
         </TextPromptSheet>
       )}
     </Stack>
+  );
+}
+
+/** Ten minutes of speech would fill several screens, so a long text starts collapsed. */
+function TranscriptText({ text }: { text: string }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isLong = text.length > MAX_UNCOLLAPSED_LENGTH;
+  return (
+    <>
+      <Text
+        selectable
+        variant="secondary"
+        color="secondary"
+        numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+      >
+        {text}
+      </Text>
+      {isLong && (
+        <Button
+          variant="link"
+          size="compact"
+          label={isExpanded ? t('audio.transcript.showLess') : t('audio.transcript.showAll')}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.leadingButton}
+        />
+      )}
+    </>
   );
 }
 
@@ -143,7 +169,7 @@ function TranscriptFailure({ media }: { media: Media }) {
           isBusy={retry.isBusy}
           disabled={!isOnline}
           onPress={retry.run}
-          style={styles.retryButton}
+          style={styles.leadingButton}
         />
       ) : (
         <Row gap="xs">
@@ -163,5 +189,5 @@ const styles = StyleSheet.create({
   status: { flex: 1 },
   failure: { width: '100%' },
   editButton: { marginVertical: -10, marginHorizontal: -spacing.sm },
-  retryButton: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginLeft: -spacing.sm },
+  leadingButton: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginLeft: -spacing.sm },
 });

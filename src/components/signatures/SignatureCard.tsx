@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,7 @@ import { hasPermission } from '../../domain/permissions';
 import { getSignatureStatus, isSignatureRenewed } from '../../domain/signatures/status';
 import { useAction } from '../../hooks/useAction';
 import { useMembers } from '../../hooks/useMembers';
-import { formatDayAndTime } from '../../i18n/format';
+import { formatDate, formatTime, getFirstName } from '../../i18n/format';
 import { useWorkspace } from '../../store/contexts';
 import { showToast } from '../../store/feedbackStore';
 import { spacing } from '../../theme';
@@ -32,12 +33,19 @@ export function SignatureCard(props: SignatureCardProps) {
   );
 }
 
+/** `12:40` today, and `8 Jan` before. The signature's own screen has both. */
+function formatTimeOrDate(value: string | null): string {
+  return moment().isSame(value, 'day') ? formatTime(value) : formatDate(value);
+}
+
 function CardFooter({ message, children }: { message?: string; children?: ReactNode }) {
   return (
     <Row wrap justify="flex-end" gap="none" style={styles.footer}>
-      <Text variant="caption" color="secondary" style={styles.message}>
-        {message}
-      </Text>
+      {message ? (
+        <Text variant="caption" color="secondary" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
       {children}
     </Row>
   );
@@ -61,14 +69,9 @@ function SignedCard({ signature, signatures, entry }: SignatureCardProps) {
           <Text variant="secondaryStrong">
             {signature.is_guest ? signature.typed_name : signerName}
           </Text>
-          {signature.is_guest && (
-            <Text variant="caption" color="muted">
-              {t('signatures.guestOf', { name: signerName })}
-            </Text>
-          )}
           <Text variant="caption" color="muted">
             {t('signatures.signedAt', {
-              time: formatDayAndTime(signature.signed_at),
+              time: formatTimeOrDate(signature.signed_at),
               version: signature.entry_version,
             })}
           </Text>
@@ -76,6 +79,7 @@ function SignedCard({ signature, signatures, entry }: SignatureCardProps) {
         <SignatureImage signature={signature} />
         <SignatureStatusPill status={status} />
       </Touchable>
+      {signature.is_guest && <CardFooter message={t('signatures.guestOf', { name: signerName })} />}
       {needsRenewal && (
         <CardFooter message={t('signatures.changedSince')}>
           <RenewalButton signature={signature} entry={entry} />
@@ -146,8 +150,8 @@ function RequestCard({ signature, entry }: SignatureCardProps) {
           <Text variant="secondaryStrong">{signer.display_name}</Text>
           <Text variant="caption" color="muted">
             {t('signatures.askedBy', {
-              name: getPerson(signature.requester_id ?? signer.id).display_name,
-              time: formatDayAndTime(signature.created_at),
+              name: getFirstName(getPerson(signature.requester_id ?? signer.id).display_name),
+              time: formatTimeOrDate(signature.created_at),
             })}
           </Text>
         </Stack>

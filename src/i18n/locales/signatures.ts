@@ -11,8 +11,8 @@ export const en = {
   },
   icon: { requested: 'Signature requested', signed: 'Signed', outdated: 'Signature outdated' },
   imageOf: 'Signature of {{name}}',
-  signedAt: '{{time}} · version {{version}}',
-  guestOf: 'Guest, on {{name}}’s device',
+  signedAt: '{{time}} · version\u00a0{{version}}',
+  guestOf: 'A guest, who signed on {{name}}’s device',
   askedBy: 'Asked by {{name}} · {{time}}',
   changedSince: 'Changed since this signature.',
   requestAgain: 'Request re-sign',
@@ -20,7 +20,7 @@ export const en = {
   review: 'Review and sign',
   request: {
     action: 'Request signature',
-    explanation: 'They get it in their inbox and in their To sign list.',
+    explanation: 'They’ll find it under To sign.',
     noSigners:
       'Nobody else can sign in this logbook. Someone without an account can sign on your device: choose Sign, then A guest signs.',
     alreadyAsked: 'Already asked',
@@ -96,8 +96,8 @@ export const es: typeof en = {
   },
   icon: { requested: 'Firma solicitada', signed: 'Firmado', outdated: 'Firma obsoleta' },
   imageOf: 'Firma de {{name}}',
-  signedAt: '{{time}} · versión {{version}}',
-  guestOf: 'Persona externa, en el dispositivo de {{name}}',
+  signedAt: '{{time}} · versión\u00a0{{version}}',
+  guestOf: 'Persona externa; firmó en el dispositivo de {{name}}',
   askedBy: 'Pedida por {{name}} · {{time}}',
   changedSince: 'Cambió tras esta firma.',
   requestAgain: 'Pedir nueva firma',
@@ -105,7 +105,7 @@ export const es: typeof en = {
   review: 'Revisar y firmar',
   request: {
     action: 'Pedir firma',
-    explanation: 'Les llegará a su bandeja de entrada y a su lista Por firmar.',
+    explanation: 'Lo encontrarán en Por firmar.',
     noSigners:
       'Nadie más puede firmar en esta bitácora. Alguien sin cuenta puede hacerlo en tu dispositivo: elige Firmar y luego Firma otra persona.',
     alreadyAsked: 'Ya se le ha pedido',
