@@ -67,6 +67,19 @@ it('removes the records and downloaded files of a logbook when access is revoked
 
   await owner.setAccess(collaborator, 'member', [sharedLogbookId]);
   await device.syncSuccessfully();
+  // A started engine does this by itself after each pull.
+  await device.media.refreshCache(new AbortController().signal);
 
   expect(await findSecretValues(device)).toEqual([]);
+});
+
+it('shows who else is on a logbook that the collaborator has just been given', async () => {
+  const collaborator = await owner.addMember('member', [sharedLogbookId]);
+  const fellow = await owner.addMember('member', [sharedLogbookId, secretLogbookId]);
+  const device = await TestDevice.open(collaborator);
+
+  await owner.setAccess(collaborator, 'member', [sharedLogbookId, secretLogbookId]);
+  await device.syncSuccessfully();
+
+  expect((await device.getRecord('member', fellow.id)).logbook_ids).toContain(secretLogbookId);
 });

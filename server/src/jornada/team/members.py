@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from jornada.activity.service import Topic, notify_users, record_activity
@@ -126,12 +126,23 @@ def shares_logbook(access: Access, logbook_ids: list[UUID] | None) -> bool:
     )
 
 
+def restamp_masked_members(context: WriteContext) -> None:
+    """A record's visible `logbook_ids` depend on the reader's, and a device replaces only an older copy."""
+    members = select(Member).where(
+        Member.workspace_id == context.access.workspace_id, func.cardinality(Member.logbook_ids) > 1
+    )
+    for member in context.session.scalars(members).all():
+        member.changed_at = context.clock.next_timestamp()
+
+
 def announce_access_change(
     context: WriteContext, member: Member, previous_logbook_ids: list[UUID] | None
 ) -> None:
     """Make `member`, and each collaborator who may no longer see them, pull from the start."""
     transaction, workspace_id = context.transaction, member.workspace_id
     member.changed_at = context.clock.next_timestamp()
+    if member.logbook_ids != previous_logbook_ids:
+        restamp_masked_members(context)
     affected_user_ids = {member.id} | {
         other.user_id
         for other in load_team_access(context.session, workspace_id)
