@@ -11,7 +11,12 @@ defineScenes('entries', async ({ t, isWide, openDemo, capture }) => {
   await capture(page, 'list');
   await clickButton(page, t('entries.filters.dates'));
   await capture(page, 'date-filter');
-  await closeSheet();
+  await page.getByLabel(t('entries.filters.to'), { exact: true }).fill('2001-01-01');
+  await clickButton(page, t('entries.filters.apply'));
+  await page.context().setOffline(true);
+  await capture(page, 'no-matches-offline');
+  await page.context().setOffline(false);
+  await clickButton(page, t('entries.filters.clear'));
   await clickButton(page, t('common.moreActions'));
   await capture(page, 'menu');
   await closeSheet();

@@ -30,12 +30,12 @@ export function CurrencyTotals({ totals }: { totals: CurrencyTotal[] }) {
       {totals.map(({ currency, income, cost, net }) => (
         <Row key={currency} wrap style={styles.row}>
           <Figure
-            label={t('entries.fields.income')}
+            label={t('entries.list.income')}
             value={formatAmount(income, currency)}
             color="secondary"
           />
           <Figure
-            label={t('entries.fields.cost')}
+            label={t('entries.list.costs')}
             value={formatAmount(cost, currency)}
             color="secondary"
           />
@@ -52,5 +52,5 @@ export function CurrencyTotals({ totals }: { totals: CurrencyTotal[] }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: spacing.sm },
-  figure: { flexGrow: 1, minWidth: '30%' },
+  figure: { flexGrow: 1, minWidth: '24%' },
 });

@@ -11,7 +11,7 @@ import { useWorkspace } from '../../store/contexts';
 import { showToast } from '../../store/feedbackStore';
 import { createStyles, spacing, useIsWide } from '../../theme';
 import { OfflineStrip } from '../sync/OfflineStrip';
-import { Button, Header, ProgressBar, Stack, Text, type SheetAction } from '../ui';
+import { Button, Header, IconButton, ProgressBar, Stack, Text, type SheetAction } from '../ui';
 import { MenuButton } from './MenuButton';
 
 interface EntryListHeaderProps {
@@ -93,18 +93,29 @@ export function EntryListHeader({ logbook, filter, entryCount, onAddEntry }: Ent
     },
   ];
 
+  const openReportBuilder = () => navigation.navigate('ReportBuilder', { filter });
+  // Beside the button that adds an entry, a label would crowd out the logbook's name.
+  const reportButton = isWide ? (
+    <IconButton
+      icon="document-text-outline"
+      color="link"
+      label={t('entries.list.report')}
+      onPress={openReportBuilder}
+    />
+  ) : (
+    <Button
+      size="compact"
+      variant="link"
+      icon="document-text-outline"
+      label={t('entries.list.report')}
+      onPress={openReportBuilder}
+    />
+  );
+
   return (
     <>
       <Header title={logbook.name} subtitle={getSubtitle()} leading={isWide ? 'none' : 'back'}>
-        {entryCount !== 0 && (
-          <Button
-            size="compact"
-            variant={isWide ? 'secondary' : 'link'}
-            icon={isWide ? undefined : 'document-text-outline'}
-            label={t('entries.list.report')}
-            onPress={() => navigation.navigate('ReportBuilder', { filter })}
-          />
-        )}
+        {entryCount !== 0 && reportButton}
         {onAddEntry && (
           <Button
             size="compact"

@@ -17,6 +17,8 @@ import { Icon, Pill, Row, Stack, Text, Touchable } from '../ui';
 import { SyncStateIcon } from './SyncStateIcon';
 
 const MAX_VISIBLE_TAG_COUNT = 3;
+/** A longer amount goes under the title, which it would otherwise crowd out. */
+const MAX_SIDE_AMOUNT_LENGTH = 12;
 
 function MoneyText({ money }: { money: NonNullable<EntryContent['money']> }) {
   const isIncome = money.direction === 'income';
@@ -56,8 +58,10 @@ export function EntryRow(props: EntryRowProps) {
     logbookName ?? (!isSolo && getFirstName(getPerson(entry.author_id).display_name)),
     entry.entry_number !== null && t('entries.shortNumber', { number: entry.entry_number }),
   ];
+  const hasSideAmount = !photo && money && formatMoney(money).length <= MAX_SIDE_AMOUNT_LENGTH;
+  const hasAmountBadge = money && !hasSideAmount;
   const hasBadges =
-    tags.length > 0 || progress || details.kind === 'item_movement' || (photo && money);
+    tags.length > 0 || progress || details.kind === 'item_movement' || hasAmountBadge;
 
   return (
     <Touchable
@@ -90,7 +94,7 @@ export function EntryRow(props: EntryRowProps) {
         ) : null}
         {hasBadges ? (
           <Row wrap style={styles.badges}>
-            {photo && money && <MoneyText money={money} />}
+            {hasAmountBadge && <MoneyText money={money} />}
             {details.kind === 'item_movement' && (
               <Pill
                 tone={details.direction === 'in' ? 'success' : 'warning'}
@@ -109,7 +113,7 @@ export function EntryRow(props: EntryRowProps) {
           style={styles.thumbnail}
         />
       ) : (
-        money && <MoneyText money={money} />
+        hasSideAmount && <MoneyText money={money} />
       )}
     </Touchable>
   );

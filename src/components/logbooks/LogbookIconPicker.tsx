@@ -34,8 +34,11 @@ export function LogbookIconPicker({
   );
 }
 
+/** Two rows of six. */
+const GRID_WIDTH = 360;
+
 const useStyles = createStyles(colors => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  grid: { maxWidth: GRID_WIDTH, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   choice: { padding: 3, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.lg },
   selected: { borderColor: colors.primary },
 }));

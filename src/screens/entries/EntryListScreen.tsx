@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { CurrencyTotals } from '../../components/entries/CurrencyTotals';
 import { DraftList } from '../../components/entries/DraftList';
@@ -24,6 +25,7 @@ import {
   ListGroup,
   ListRow,
   Notice,
+  Row,
   Screen,
   SkeletonList,
   SplitView,
@@ -38,11 +40,15 @@ import { buildEntryCondition } from '../../repositories/entryFilterSql';
 import { useWorkspace } from '../../store/contexts';
 import { useIsWide } from '../../theme';
 
+/** From this window width, the list's pane has room for the button in its header. */
+const HEADER_BUTTON_MIN_WIDTH = 1200;
+
 export function EntryListScreen({ route, navigation }: ScreenProps<'EntryList'>) {
   const { logbookId, entryId } = route.params;
   const { t } = useTranslation();
   const { can, workspace } = useWorkspace();
   const isWide = useIsWide();
+  const hasHeaderButton = useWindowDimensions().width >= HEADER_BUTTON_MIN_WIDTH;
   const [criteria, setCriteria] = useState<EntryFilter>({});
   const filter = { ...criteria, logbook_id: logbookId };
 
@@ -87,20 +93,23 @@ export function EntryListScreen({ route, navigation }: ScreenProps<'EntryList'>)
     });
   }
 
+  const filterChips = (
+    <>
+      {isFiltered && <Chip icon="close" label={t('common.clear')} onPress={clearFilters} />}
+      <DateFilterChip filter={filter} onChange={setCriteria} />
+      <TagFilterChip filter={filter} onChange={setCriteria} />
+      <ResponsibleFilterChip filter={filter} onChange={setCriteria} />
+    </>
+  );
+
   const listHeader = (
     <Stack>
       {logbook.archived && (
         <Notice tone="neutral" icon="archive-outline" message={t('entries.list.archived')} />
       )}
       <DraftList logbookId={logbookId} />
-      {!isEmpty && (
-        <ChipRow>
-          {isFiltered && <Chip icon="close" label={t('common.clear')} onPress={clearFilters} />}
-          <DateFilterChip filter={filter} onChange={setCriteria} />
-          <TagFilterChip filter={filter} onChange={setCriteria} />
-          <ResponsibleFilterChip filter={filter} onChange={setCriteria} />
-        </ChipRow>
-      )}
+      {/* A mouse cannot scroll sideways. */}
+      {!isEmpty && (isWide ? <Row wrap>{filterChips}</Row> : <ChipRow>{filterChips}</ChipRow>)}
       {!isEmpty && logbook.type === 'inventory' && (
         <ListGroup>
           <ListRow
@@ -134,7 +143,7 @@ export function EntryListScreen({ route, navigation }: ScreenProps<'EntryList'>)
           logbook={logbook}
           filter={filter}
           entryCount={statistics && (statistics[logbookId]?.entryCount ?? 0)}
-          onAddEntry={isWide && canAdd ? addEntry : undefined}
+          onAddEntry={hasHeaderButton && canAdd ? addEntry : undefined}
         />
       }
     >
@@ -147,12 +156,12 @@ export function EntryListScreen({ route, navigation }: ScreenProps<'EntryList'>)
           onLoadMore={loadMore}
           selectedId={isWide ? entryId : undefined}
           onOpen={openEntry}
-          hasFloatingButton={!isWide && canAdd}
+          hasFloatingButton={!hasHeaderButton && canAdd}
           header={listHeader}
           emptyState={isFiltered ? noMatches : noEntries}
         />
       )}
-      {!isWide && canAdd && entries && (
+      {!hasHeaderButton && canAdd && entries && (
         <FloatingButton
           icon="add"
           label={t('entries.list.add')}
