@@ -64,7 +64,7 @@ export async function waitForApi(apiUrl: string): Promise<void> {
   }
 }
 
-async function stopProcess(child: ChildProcess): Promise<void> {
+export async function stopProcess(child: ChildProcess): Promise<void> {
   if (child.exitCode === null && child.signalCode === null) {
     child.kill();
     await once(child, 'exit');

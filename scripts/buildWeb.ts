@@ -1,4 +1,4 @@
-/** Usage: buildWeb.ts [project_directory]. Writes the web app, with its service worker, to `dist`. */
+/** Usage: buildWeb.ts [project_directory] [output_directory]. Writes the web app, with its service worker. */
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
@@ -6,13 +6,16 @@ import { generateSW } from 'workbox-build';
 
 import { EXPO_ENVIRONMENT, prepareWebAssets, ROOT_DIRECTORY } from './webAssets';
 
-async function buildWeb(projectDirectory: string): Promise<void> {
-  const outputDirectory = path.join(projectDirectory, 'dist');
+async function buildWeb(projectDirectory: string, outputDirectory: string): Promise<void> {
   prepareWebAssets(projectDirectory);
-  execFileSync('npx', ['expo', 'export', projectDirectory, '--platform', 'web'], {
-    stdio: 'inherit',
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-  });
+  execFileSync(
+    'npx',
+    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory, projectDirectory],
+    {
+      stdio: 'inherit',
+      env: { ...process.env, ...EXPO_ENVIRONMENT },
+    },
+  );
   await generateSW({
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],
@@ -26,4 +29,5 @@ async function buildWeb(projectDirectory: string): Promise<void> {
   });
 }
 
-void buildWeb(path.resolve(ROOT_DIRECTORY, process.argv[2] ?? '.'));
+const [, , project = '.', output = 'dist'] = process.argv;
+void buildWeb(path.resolve(ROOT_DIRECTORY, project), path.resolve(ROOT_DIRECTORY, project, output));
