@@ -44,6 +44,7 @@ defineScenes('members', async ({ t, openDevice, capture }) => {
   await clickButton(page, t('common.remove'));
   await capture(page, 'removal-sheet');
   await clickButton(page, t('common.cancel'));
+  await clickButton(page, t('common.close'));
 
   await clickButton(page, t('members.inviteByEmail'));
   const addressField = page.getByRole('textbox', { name: t('members.invite.addresses') });

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { AccessGrant } from '../domain/members/grants';
 import { useWorkspace } from '../store/contexts';
+import { useRefetchAfterSync } from './useRefetchAfterSync';
 import { useIsOnline } from './useSyncStatus';
 
 const SYNC_TIME_REFRESH_INTERVAL_MS = 60_000;
@@ -31,7 +32,7 @@ export function useMemberActions() {
 /** Returns when each member last synced. It is empty until the server has answered an admin. */
 export function useMemberSyncTimes(): Map<string, string | null> {
   const { api, workspace, can } = useWorkspace();
-  const { data } = useQuery({
+  const query = useQuery({
     queryKey: ['memberSyncTimes', workspace.id],
     queryFn: () =>
       api.request('get', '/workspaces/{workspace_id}/members', {
@@ -40,5 +41,6 @@ export function useMemberSyncTimes(): Map<string, string | null> {
     enabled: useIsOnline() && can('manage_members'),
     refetchInterval: SYNC_TIME_REFRESH_INTERVAL_MS,
   });
-  return new Map(data?.map(member => [member.id, member.last_synced_at]));
+  useRefetchAfterSync(query);
+  return new Map(query.data?.map(member => [member.id, member.last_synced_at]));
 }

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { Schemas } from '../api/types';
 import { useAccount } from '../store/contexts';
@@ -10,7 +11,7 @@ export type TrainingDetails = Schemas['TrainingDetails'];
 /** Returns a function that loads the conversations and the staff's inbox again. */
 export function useRefreshSupport(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ['support'] });
+  return useCallback(() => queryClient.invalidateQueries({ queryKey: ['support'] }), [queryClient]);
 }
 
 /** `SupportNotifier` refreshes this query and the next one on each `support.replied` event. */

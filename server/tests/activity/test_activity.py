@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.changes import build_change
-from tests.support.team import build_assigned_task, list_kinds, set_access
+from tests.support.team import list_kinds, set_access
+from tests.tasks.builders import build_create_task
 
 
 @pytest.fixture
@@ -33,7 +34,7 @@ def test_nobody_else_can_read_or_mark_a_notification(owner, notified_viewer):
 
 def test_task_activity_reaches_only_admins_and_the_assignee(owner, logbook_id):
     assignee = owner.add_member("member")
-    owner.apply_change(build_assigned_task(logbook_id, assignee))
+    owner.apply_change(build_create_task(logbook_id, assignee))
 
     assert list_kinds(assignee, "activity") == ["task_assigned"]
     assert list_kinds(owner.add_member("admin"), "activity") == ["task_assigned"]

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.changes import build_change, build_create_entry, create_id
-from tests.support.team import build_assigned_task, build_create_comment, list_kinds
+from tests.support.team import build_create_comment, list_kinds
+from tests.tasks.builders import build_create_task
 
 
 @pytest.fixture
@@ -16,7 +17,7 @@ def entry(owner, logbook_id):
 
 @pytest.fixture
 def task(owner, logbook_id, member):
-    return owner.apply_change(build_assigned_task(logbook_id, member))
+    return owner.apply_change(build_create_task(logbook_id, member))
 
 
 def get_refusal(user, change):
@@ -36,6 +37,12 @@ def test_comment_creates_no_entry_version(owner, entry):
     owner.apply_change(build_create_comment(entry))
 
     assert owner.pull_records("entry") == [entry]
+
+
+def test_comment_from_a_fast_clock_is_not_dated_in_the_future(owner, entry):
+    change = build_create_comment(entry) | {"client_created_at": "2999-01-01T00:00:00.000Z"}
+
+    assert owner.apply_change(change)["created_at"] < "2999"
 
 
 def test_comment_can_follow_its_entry_in_one_push(owner, logbook_id):

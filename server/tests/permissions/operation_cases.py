@@ -1,9 +1,11 @@
 """Who may push each operation. A key is the operation, then the variant of the case."""
 
 from tests.permissions.callers import ADMINS, MEMBERS, NOBODY, WRITERS
-from tests.permissions.scene import TEMPLATE_FIELDS, build_signature, build_signature_request
+from tests.permissions.scene import TEMPLATE_FIELDS
 from tests.support.changes import build_change, build_create_entry, build_create_logbook, build_update_entry
-from tests.support.team import build_assigned_task, build_create_comment
+from tests.support.signatures import build_cancellation, build_refusal, build_request, build_signature
+from tests.support.team import build_create_comment
+from tests.tasks.builders import build_check_item, build_create_task, build_task_change, build_update_task
 
 
 def build_edit(field_name, base_value, new_value):
@@ -18,31 +20,14 @@ def build_restore(entry):
     return build_entry_change("restore_entry", entry, build_edit("text", "", "Earlier text"))
 
 
-def build_task_change(operation, task, fields=None):
-    return build_change("task", operation, task["id"], fields)
-
-
-def build_tick(scene, task):
-    fields = {"item_id": scene.checklist_item_id, "is_checked": True}
-    return build_task_change("check_task_item", task, fields)
-
-
 def build_reopening(scene):
-    scene.owner.apply_change(build_task_change("cancel_task", scene.own_task))
-    return build_task_change("reopen_task", scene.own_task, {"undone_entry_ids": []})
+    scene.owner.apply_change(build_task_change(scene.own_task, "cancel_task"))
+    return build_task_change(scene.own_task, "reopen_task", undone_entry_ids=[])
 
 
 def build_tag_update(scene):
     [tag] = scene.own_entry["content"]["tags"]
     return build_change("tag", "update_tag", tag["id"], build_edit("archived", False, True))
-
-
-def build_decline(request_id):
-    return build_change("signature", "decline_signature_request", request_id, {"reason": "Wrong total"})
-
-
-def build_cancellation(request_id):
-    return build_change("signature", "cancel_signature_request", request_id)
 
 
 # Each value is the callers whose change is applied, and a function from the scene to the change.
@@ -115,21 +100,21 @@ OPERATION_CASES = {
         MEMBERS,
         lambda scene: build_change("notification", "read_notification", scene.create_notification()),
     ),
-    "request_signature": (WRITERS, lambda scene: build_signature_request(scene.own_entry, scene.colleague)),
+    "request_signature": (WRITERS, lambda scene: build_request(scene.own_entry, scene.colleague)),
     "sign_entry": (WRITERS, lambda scene: build_signature(scene.colleague_entry)),
     "sign_entry, a request to a colleague": (
         NOBODY,
         lambda scene: build_signature(
-            scene.own_entry, scene.request_signature(scene.author, scene.colleague)
+            scene.own_entry, scene.request_signature(scene.author, scene.colleague)["id"]
         ),
     ),
     "decline_signature_request, own": (
         WRITERS,
-        lambda scene: build_decline(scene.request_signature(scene.colleague, scene.author)),
+        lambda scene: build_refusal(scene.request_signature(scene.colleague, scene.author)),
     ),
     "decline_signature_request, a colleague's": (
         NOBODY,
-        lambda scene: build_decline(scene.request_signature(scene.author, scene.colleague)),
+        lambda scene: build_refusal(scene.request_signature(scene.author, scene.colleague)),
     ),
     "cancel_signature_request, own": (
         WRITERS,
@@ -139,16 +124,16 @@ OPERATION_CASES = {
         ADMINS,
         lambda scene: build_cancellation(scene.request_signature(scene.colleague, scene.owner)),
     ),
-    "create_task": (ADMINS, lambda scene: build_assigned_task(scene.logbook_id, scene.colleague)),
+    "create_task": (ADMINS, lambda scene: build_create_task(scene.logbook_id, scene.colleague)),
     "update_task": (
         ADMINS,
-        lambda scene: build_task_change("update_task", scene.own_task, build_edit("instructions", "", "Dig")),
+        lambda scene: build_update_task(scene.own_task, instructions="Dig"),
     ),
-    "check_task_item, own": (WRITERS, lambda scene: build_tick(scene, scene.own_task)),
-    "check_task_item, a colleague's": (ADMINS, lambda scene: build_tick(scene, scene.colleague_task)),
-    "skip_task": (ADMINS, lambda scene: build_task_change("skip_task", scene.own_task)),
-    "end_task_series": (ADMINS, lambda scene: build_task_change("end_task_series", scene.own_task)),
-    "cancel_task": (ADMINS, lambda scene: build_task_change("cancel_task", scene.own_task)),
+    "check_task_item, own": (WRITERS, lambda scene: build_check_item(scene.own_task, 0)),
+    "check_task_item, a colleague's": (ADMINS, lambda scene: build_check_item(scene.colleague_task, 0)),
+    "skip_task": (ADMINS, lambda scene: build_task_change(scene.own_task, "skip_task")),
+    "end_task_series": (ADMINS, lambda scene: build_task_change(scene.own_task, "end_task_series")),
+    "cancel_task": (ADMINS, lambda scene: build_task_change(scene.own_task, "cancel_task")),
     "reopen_task": (ADMINS, build_reopening),
     "create_report_template": (
         ADMINS,

@@ -1,13 +1,14 @@
 """The records that a case of the access matrix acts on."""
 
-import wave
 from functools import cached_property
-from io import BytesIO
 from uuid import UUID, uuid5
 
+from tests.support.audio import build_audio_attachment, create_silence
 from tests.support.changes import build_change, build_update_entry, create_id
-from tests.support.media import build_file_attachment, build_reference
-from tests.support.team import build_assigned_task, build_create_comment, invite_address
+from tests.support.media import build_file_attachment
+from tests.support.signatures import build_request, build_signature
+from tests.support.team import build_create_comment, invite_address
+from tests.tasks.builders import build_create_task
 
 # Every record of the scene holds this word, which must not reach anyone without access.
 SECRET = "Confidential"
@@ -35,7 +36,6 @@ class Scene:
         self.author = author
         self.workspace_id = owner.workspace_id
         self.logbook_id = owner.create_logbook(f"{SECRET} logbook")
-        self.checklist_item_id = create_id()
         self.tag = {"id": str(uuid5(UUID(self.workspace_id), SECRET.lower())), "label": SECRET}
 
     @cached_property
@@ -79,9 +79,8 @@ class Scene:
         return media_id
 
     def upload_clip(self):
-        content = create_silent_clip()
-        details = {"comment": "", "duration_ms": 1000, "waveform": [], "corrected_transcript": None}
-        clip = {**build_reference(content, "audio/wav"), "type": "audio", **details}
+        content = create_silence(duration_seconds=1)
+        clip = build_audio_attachment(content, "audio/wav")
         self.create_entry(self.author, attachments=[clip])
         self.author.upload_media(clip["id"], content)
         return clip["id"]
@@ -98,9 +97,9 @@ class Scene:
         details = {
             "title": f"{SECRET} task",
             "repeat": {"frequency": "daily", "weekdays": [1, 2, 3, 4, 5, 6, 7], "end_date": None},
-            "checklist": [{"id": self.checklist_item_id, "text": "Compact"}],
+            "checklist": [{"id": create_id(), "text": "Compact"}],
         }
-        return self.owner.apply_change(build_assigned_task(self.logbook_id, assignee, **details))
+        return self.owner.apply_change(build_create_task(self.logbook_id, assignee, **details))
 
     @cached_property
     def own_task(self):
@@ -111,7 +110,7 @@ class Scene:
         return self.create_task(self.colleague)
 
     def request_signature(self, requester, signer):
-        return requester.apply_change(build_signature_request(self.own_entry, signer))["id"]
+        return requester.apply_change(build_request(self.own_entry, signer))
 
     def create_template(self):
         change = build_change("report_template", "create_report_template", fields=TEMPLATE_FIELDS)
@@ -129,30 +128,3 @@ class Scene:
         report = user.request("POST", "/reports", json=self.build_report_request()).raise_for_status().json()
         self.server.run_jobs()
         return report["id"]
-
-
-def create_silent_clip():
-    output = BytesIO()
-    with wave.open(output, "wb") as clip:
-        clip.setparams((1, 2, 8000, 0, "NONE", ""))
-        clip.writeframes(bytes(16_000))
-    return output.getvalue()
-
-
-def build_signature_request(entry, signer):
-    fields = {"entry_id": entry["id"], "logbook_id": entry["logbook_id"], "signer_id": signer.id}
-    return build_change("signature", "request_signature", fields=fields)
-
-
-def build_signature(entry, request_id=None):
-    fields = {
-        "entry_id": entry["id"],
-        "logbook_id": entry["logbook_id"],
-        "is_guest": False,
-        "typed_name": "Sam Ortiz",
-        "image": build_reference(b"strokes", "image/png"),
-        "version_id": entry["version_id"],
-        "entry_version": entry["version"],
-        "snapshot": entry["content"],
-    }
-    return build_change("signature", "sign_entry", request_id, fields)

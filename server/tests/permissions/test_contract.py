@@ -1,12 +1,11 @@
-import json
-from pathlib import Path
 from typing import get_args
 
 import pytest
 
 from jornada.workspaces.permissions import Permission, Role, can_edit_entry, has_permission
+from tests.support.contracts import load_contract
 
-CONTRACT = json.loads((Path(__file__).parents[3] / "contracts" / "permissions.json").read_text())
+CONTRACT = load_contract("permissions")
 ROLES = CONTRACT["roles"]
 
 

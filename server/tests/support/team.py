@@ -46,20 +46,6 @@ def build_create_comment(target, text="Pump is booked.", mentioned_users=()):
     return build_change("comment", "create_comment", fields=fields)
 
 
-def build_assigned_task(logbook_id, assignee, **overrides):
-    fields = {
-        "logbook_id": logbook_id,
-        "title": "Grade the haul road",
-        "instructions": "",
-        "assignee_id": assignee.id,
-        "schedule": {"start_date": None, "due_date": "2027-03-01", "due_time": None, "time_zone": "UTC"},
-        "repeat": None,
-        "checklist": [],
-        **overrides,
-    }
-    return build_change("task", "create_task", fields=fields)
-
-
 def list_kinds(user, entity_type):
     """Return the kinds of the activities or notifications that `user` pulls, oldest first."""
     return [record["kind"] for record in user.pull_records(entity_type)]

@@ -7,7 +7,8 @@ from openpyxl import load_workbook
 
 from tests.support.changes import build_change
 from tests.support.media import build_file_attachment
-from tests.support.team import build_assigned_task, build_create_comment, remove_member, set_access
+from tests.support.team import build_create_comment, remove_member, set_access
+from tests.tasks.builders import build_create_task
 
 
 @pytest.fixture
@@ -35,7 +36,7 @@ def test_pull_holds_nothing_of_another_logbook(owner, logbook_id, other_logbook_
     entry = outsider.create_entry(
         other_logbook_id, title="Confidential entry", tags=[tag], attachments=[attachment]
     )
-    task = owner.apply_change(build_assigned_task(other_logbook_id, outsider, title="Confidential task"))
+    task = owner.apply_change(build_create_task(other_logbook_id, outsider, title="Confidential task"))
     owner.apply_change(build_create_comment(entry, "Confidential comment", [collaborator]))
     deleted_comment = owner.apply_change(build_create_comment(entry))
     owner.apply_change(build_change("comment", "delete_comment", deleted_comment["id"]))
@@ -118,7 +119,7 @@ def test_events_name_no_record_of_another_logbook(owner, logbook_id, other_logbo
     with collaborator.open_websocket() as websocket:
         foreign_entry = owner.create_entry(other_logbook_id)
         owner.apply_change(build_create_comment(foreign_entry, mentioned_users=[collaborator]))
-        owner.apply_change(build_assigned_task(other_logbook_id, owner))
+        owner.apply_change(build_create_task(other_logbook_id, owner))
         shared_entry = owner.create_entry(logbook_id)
 
         assert websocket.receive_json()["record_ids"] == [shared_entry["id"]]

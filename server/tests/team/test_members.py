@@ -3,12 +3,12 @@ import pytest
 from tests.support.changes import build_create_entry, create_id
 from tests.support.team import (
     accept_invitation,
-    build_assigned_task,
     invite_address,
     list_kinds,
     remove_member,
     set_access,
 )
+from tests.tasks.builders import build_create_task
 
 
 def get_member_record(reader, user):
@@ -80,7 +80,7 @@ def test_demoted_member_has_offline_work_rejected(owner, logbook_id):
 
 def test_demotion_to_viewer_unassigns_open_tasks(owner, logbook_id):
     member = owner.add_member("member")
-    owner.apply_change(build_assigned_task(logbook_id, member))
+    owner.apply_change(build_create_task(logbook_id, member))
 
     set_access(owner, member, "viewer").raise_for_status()
 
@@ -178,7 +178,7 @@ def test_open_websocket_of_a_removed_member_gets_no_later_event(server, owner, l
 
 def test_removal_hands_open_tasks_to_the_chosen_member(owner, logbook_id):
     member, recipient = owner.add_member("member"), owner.add_member("member")
-    task = owner.apply_change(build_assigned_task(logbook_id, member))
+    task = owner.apply_change(build_create_task(logbook_id, member))
 
     remove_member(owner, member, task_recipient_id=recipient.id).raise_for_status()
 
@@ -196,7 +196,7 @@ def test_viewer_cannot_take_the_tasks_of_a_removed_member(owner):
 
 def test_member_who_leaves_has_their_tasks_unassigned(owner, logbook_id):
     member = owner.add_member("member")
-    owner.apply_change(build_assigned_task(logbook_id, member))
+    owner.apply_change(build_create_task(logbook_id, member))
 
     remove_member(member, member).raise_for_status()
 

@@ -89,9 +89,6 @@ export function MemberAccessSheet({ member, onClose }: MemberAccessSheetProps) {
     { showsErrorInline: true },
   );
 
-  if (isRemoving) {
-    return <RemoveMemberSheet member={member} onClose={onClose} />;
-  }
   return (
     <Sheet
       title={member.display_name}
@@ -123,6 +120,13 @@ export function MemberAccessSheet({ member, onClose }: MemberAccessSheetProps) {
       <AccessFields value={grant} onChange={setEditedGrant} disabled={isLocked || !isOnline} />
       {isValid && effects.length > 0 && <Notice tone="warning" message={effects.join(' ')} />}
       <ErrorNotice error={save.error} />
+      {isRemoving && (
+        <RemoveMemberSheet
+          member={member}
+          onRemoved={onClose}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import {
   useShareInvitation,
   type SentInvitation,
 } from '../../hooks/useInvitations';
+import { useRefetchAfterSync } from '../../hooks/useRefetchAfterSync';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import { describeError } from '../../i18n/describeError';
 import { useWorkspace } from '../../store/contexts';
@@ -37,7 +38,9 @@ export function PendingInvitations({ logbookId }: { logbookId?: string }) {
   const { t } = useTranslation();
   const { api, sync, workspace } = useWorkspace();
   const isOnline = useIsOnline();
-  const { data = [], error } = useSentInvitations();
+  const query = useSentInvitations();
+  const { data = [], error } = query;
+  useRefetchAfterSync(query);
   const refreshInvitations = useRefreshInvitations();
   const shareInvitation = useShareInvitation();
   const describeLogbooks = useDescribeLogbooks();

@@ -7,6 +7,7 @@ import {
   useRefreshInvitations,
   type ReceivedInvitation,
 } from '../../hooks/useInvitations';
+import { useRefetchAfterSync } from '../../hooks/useRefetchAfterSync';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import { describeError } from '../../i18n/describeError';
 import { useAccount } from '../../store/contexts';
@@ -103,7 +104,9 @@ export function ReceivedInvitations({ linkedInvitationId }: ReceivedInvitationsP
   const { t } = useTranslation();
   const { user } = useAccount();
   const isOnline = useIsOnline();
-  const { data: invitations = [], error, isSuccess, refetch } = useReceivedInvitations();
+  const query = useReceivedInvitations();
+  const { data: invitations = [], error, isSuccess, refetch } = query;
+  useRefetchAfterSync(query);
 
   if (error && isOnline) {
     return (

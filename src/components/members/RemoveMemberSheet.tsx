@@ -12,8 +12,14 @@ import { useWorkspace } from '../../store/contexts';
 import { showToast } from '../../store/feedbackStore';
 import { Avatar, Button, ErrorNotice, Notice, OptionSheet, SelectField, Sheet } from '../ui';
 
+interface RemoveMemberSheetProps {
+  member: Member;
+  onRemoved: () => void;
+  onClose: () => void;
+}
+
 /** Confirms a removal, and asks who takes the member's open tasks. */
-export function RemoveMemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
+export function RemoveMemberSheet({ member, onRemoved, onClose }: RemoveMemberSheetProps) {
   const { t } = useTranslation();
   const { userId } = useWorkspace();
   const { members } = useMembers();
@@ -35,7 +41,7 @@ export function RemoveMemberSheet({ member, onClose }: { member: Member; onClose
   const remove = useAction(
     async () => {
       await removeMember(member.id, recipient?.id ?? null);
-      onClose();
+      onRemoved();
       showToast({ message: t('members.removal.done', { name: member.display_name }) });
     },
     { showsErrorInline: true },

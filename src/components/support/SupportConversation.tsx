@@ -6,6 +6,7 @@ import { v4 as createId } from 'uuid';
 
 import { removeUnstorableCharacters } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';
+import { useRefetchAfterSync } from '../../hooks/useRefetchAfterSync';
 import { useRefreshSupport, useSupportConversation } from '../../hooks/useSupport';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import { useAccount } from '../../store/contexts';
@@ -108,7 +109,9 @@ export function SupportConversation({
   const { userId } = useAccount();
   const isOnline = useIsOnline();
   const scrollRef = useRef<ScrollView>(null);
-  const { data, error, refetch } = useSupportConversation(customerId);
+  const query = useSupportConversation(customerId);
+  const { data, error, refetch } = query;
+  useRefetchAfterSync(query);
   const messages = data?.messages ?? [];
   const isStaff = customerId !== userId;
   const unreadMessages = messages.filter(

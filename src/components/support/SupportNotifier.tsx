@@ -23,7 +23,17 @@ export function SupportNotifier() {
   const { database, platform } = useAccount();
   const navigation = use(NavigationContainerRefContext);
   const reply = useUnreadSupportReplies().at(-1);
-  useRealtimeEvent('support.replied', useRefreshSupport());
+  const refreshSupport = useRefreshSupport();
+  useRealtimeEvent('support.replied', refreshSupport);
+  // The WebSocket is closed while the app is suspended, so an event can be missed.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        void refreshSupport();
+      }
+    });
+    return () => subscription.remove();
+  }, [refreshSupport]);
 
   const announce = useAction(async ({ id, text }: SupportMessage) => {
     if ((await getValue(database, ANNOUNCED_REPLY_KEY)) === id) {

@@ -113,6 +113,19 @@ it('shares the link of an invitation to one logbook', async () => {
   );
 });
 
+it('finds an invitation that arrived while the app was suspended', async () => {
+  const app = await renderMembers({ path: '/workspaces' });
+  await screen.findByRole('button', { name: 'Create workspace' });
+  await (await app.getContext()).sync.syncNow();
+  app.server.routes['GET /invitations'] = [
+    { id: '1', workspace_name: 'Vega Farms', inviter_name: 'Luis Vega', role: 'viewer' },
+  ];
+
+  await app.setAppState('active');
+
+  expect(await screen.findByText('Luis Vega invited you as a viewer.')).toBeOnTheScreen();
+});
+
 it('explains a link whose invitation is not open for this account', async () => {
   await renderMembers({ path: '/invitations/00000000-0000-4000-8000-0000000000c1' });
   expect(await screen.findByText(/isn’t open for ana@example.com/)).toBeOnTheScreen();

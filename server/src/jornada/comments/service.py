@@ -9,6 +9,7 @@ from jornada.activity.service import notify_users
 from jornada.comments.models import Comment
 from jornada.comments.schemas import CreateComment
 from jornada.comments.targets import load_target
+from jornada.database import get_current_time
 from jornada.errors import ApiError, ErrorCode
 from jornada.sync.definitions import add_tombstone
 from jornada.tasks.access import select_readable_task_ids
@@ -47,7 +48,8 @@ def create_comment(context: WriteContext, change: CreateComment) -> None:
             id=change.entity_id,
             changed_at=context.clock.next_timestamp(),
             author_id=access.user_id,
-            created_at=change.client_created_at,
+            # A fast device clock must not keep the comment after all later ones.
+            created_at=min(change.client_created_at, get_current_time()),
             mentioned_user_ids=sorted(mentioned_user_ids),
             **fields.model_dump(exclude={"mentioned_user_ids"}),
         )
