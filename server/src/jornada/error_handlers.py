@@ -15,6 +15,9 @@ from starlette.exceptions import HTTPException
 
 from jornada.errors import ApiError, ErrorCode
 
+MAX_PROBLEM_COUNT = 20
+# The message for an unknown discriminator quotes the value.
+MAX_PROBLEM_LENGTH = 200
 CODES_BY_HTTP_STATUS = {404: ErrorCode.NOT_FOUND, 405: ErrorCode.METHOD_NOT_ALLOWED}
 OUTAGE_ERRORS = (OperationalError, PoolTimeoutError, OSError, SMTPException, BotoCoreError)
 
@@ -26,9 +29,10 @@ def build_error_response(error: ApiError, headers: Mapping[str, str] | None = No
 
 
 def build_validation_error(problems: Sequence[Mapping[str, Any]]) -> ApiError:
-    """Name each invalid field and its rule, without echoing the value."""
+    """Name each invalid field and its rule."""
     fields: dict[str, JsonValue] = {
-        ".".join(map(str, problem["loc"])): problem["msg"] for problem in problems[:20]
+        ".".join(map(str, problem["loc"])): problem["msg"][:MAX_PROBLEM_LENGTH]
+        for problem in problems[:MAX_PROBLEM_COUNT]
     }
     return ApiError(ErrorCode.INVALID_INPUT, f"Invalid fields: {', '.join(fields)}.", fields=fields)
 

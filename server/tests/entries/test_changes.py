@@ -10,16 +10,6 @@ from tests.support.rows import update_rows
 
 
 @pytest.fixture
-def author(owner):
-    return owner.add_member("member")
-
-
-@pytest.fixture
-def entry(author, logbook_id):
-    return author.create_entry(logbook_id, title="Original")
-
-
-@pytest.fixture
 def signed_entry(server, entry):
     update_rows(server, Entry, is_locked=True)
     return entry

@@ -7,16 +7,6 @@ from tests.support.rows import update_rows
 
 
 @pytest.fixture
-def author(owner):
-    return owner.add_member("member")
-
-
-@pytest.fixture
-def entry(author, logbook_id):
-    return author.create_entry(logbook_id, title="Original")
-
-
-@pytest.fixture
 def conflict(owner, author, entry):
     owner.apply_change(build_update_entry(entry, title="Theirs"))
     author.push(build_update_entry(entry, title="Mine"))

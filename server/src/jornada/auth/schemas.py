@@ -5,6 +5,8 @@ from pydantic import StringConstraints
 
 from jornada.schema_types import Email, Language, Name, Schema
 
+Token = Annotated[str, StringConstraints(max_length=1000)]
+
 
 class CodeRequest(Schema):
     email: Email
@@ -19,7 +21,7 @@ class CodeVerification(Schema):
 
 
 class RefreshRequest(Schema):
-    refresh_token: str
+    refresh_token: Token
 
 
 class UserProfile(Schema):
@@ -38,7 +40,7 @@ class ProfileUpdate(Schema):
 
 
 class AccessToken(Schema):
-    access_token: str
+    access_token: Token
 
 
 class SignInResult(Schema):

@@ -1,5 +1,7 @@
 """Checks an uploaded image by decoding it into its thumbnail."""
 
+import threading
+from contextlib import nullcontext
 from io import BytesIO
 from typing import IO
 
@@ -13,6 +15,10 @@ IMAGE_MEDIA_TYPES: frozenset[MediaType] = frozenset({"photo", "logo", "signature
 FORMATS_BY_MIME = {"image/jpeg": "JPEG", "image/png": "PNG", "image/webp": "WEBP"}
 THUMBNAIL_EDGE_PIXELS = 480
 THUMBNAIL_JPEG_QUALITY = 80
+
+# A small PNG can decode to most of a gigabyte, so a process decodes one large image at a time.
+LARGE_IMAGE_PIXEL_COUNT = 16_000_000
+LARGE_IMAGE_LOCK = threading.Lock()
 
 # Pillow's own limit is lower than the product's.
 Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXEL_COUNT
@@ -48,7 +54,8 @@ def reduce_image(image: Image.Image) -> Image.Image:
     # Makes the JPEG decoder scale down as it reads, which bounds its memory.
     image.draft("RGB", size)
     mode = "RGBA" if image.has_transparency_data else "RGB"
-    if image.mode != mode:
-        image = image.convert(mode)
-    image.thumbnail(size)
+    with LARGE_IMAGE_LOCK if image.width * image.height > LARGE_IMAGE_PIXEL_COUNT else nullcontext():
+        if image.mode != mode:
+            image = image.convert(mode)
+        image.thumbnail(size)
     return ImageOps.exif_transpose(image)
