@@ -1,6 +1,7 @@
 """Who may call each route. A key is the method and the path, then the variant of the case."""
 
 from jornada.workspaces.models import Workspace
+from tests.imports.support import build_csv, run_import, upload_draft
 from tests.permissions.callers import ADMINS, EVERYONE, MEMBERS, NOBODY, OWNER, READERS, WRITERS
 from tests.permissions.scene import FILE_CONTENT, SECRET
 from tests.support.changes import create_id
@@ -17,6 +18,7 @@ PUBLIC_ROUTES = {
 }
 
 WORKSPACE_SETTINGS = {"name": "Renamed", "logo": None, "currency": "EUR", "time_zone": "UTC"}
+CSV_CONTENT = build_csv("Date,Title", f"2027-01-11,{SECRET} row")
 GRANT = {"role": "viewer", "logbook_ids": None}
 TRAINING = {
     "topic": "team",
@@ -54,6 +56,17 @@ def build_colleague_report_request(scene):
 def build_report_listing(scene):
     scene.create_report(scene.author)
     return build_workspace_query(scene)
+
+
+def build_import_upload(scene):
+    return {
+        "params": {"logbook_id": scene.logbook_id, "file_name": "diary.csv"},
+        "files": {"file": CSV_CONTENT},
+    }
+
+
+def build_import_draft_request(scene):
+    return {"import_id": upload_draft(scene.author, scene.logbook_id, CSV_CONTENT), "json": {}}
 
 
 def build_pull(scene):
@@ -138,6 +151,24 @@ ROUTE_CASES = {
     "GET /reports/{report_id}/file, a colleague's": (NOBODY, build_colleague_report_request),
     "POST /reports/{report_id}/retry, own": (READERS, build_own_report_request),
     "POST /reports/{report_id}/retry, a colleague's": (NOBODY, build_colleague_report_request),
+    # Imports and exports
+    "POST /workspaces/{workspace_id}/imports": (ADMINS, build_import_upload),
+    "GET /workspaces/{workspace_id}/imports": (
+        ADMINS,
+        lambda scene: {"params": {"logbook_id": scene.logbook_id}},
+    ),
+    "POST /workspaces/{workspace_id}/imports/{import_id}/preview": (ADMINS, build_import_draft_request),
+    "POST /workspaces/{workspace_id}/imports/{import_id}/start": (ADMINS, build_import_draft_request),
+    "POST /workspaces/{workspace_id}/imports/{import_id}/undo": (
+        ADMINS,
+        lambda scene: {"import_id": run_import(scene.author, scene.logbook_id, CSV_CONTENT)["id"]},
+    ),
+    "POST /workspaces/{workspace_id}/exports": (ADMINS, build_no_arguments),
+    "GET /workspaces/{workspace_id}/exports": (ADMINS, build_no_arguments),
+    "GET /workspaces/{workspace_id}/exports/{export_id}/file": (
+        ADMINS,
+        lambda scene: {"export_id": scene.create_export()},
+    ),
     # Team
     "GET /workspaces/{workspace_id}/members": (ADMINS, build_no_arguments),
     "PUT /workspaces/{workspace_id}/members/{user_id}": (

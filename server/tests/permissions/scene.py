@@ -128,3 +128,8 @@ class Scene:
         report = user.request("POST", "/reports", json=self.build_report_request()).raise_for_status().json()
         self.server.run_jobs()
         return report["id"]
+
+    def create_export(self):
+        export = self.author.request("POST", "/workspaces/{workspace_id}/exports").raise_for_status().json()
+        self.server.run_jobs()
+        return export["id"]
