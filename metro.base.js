@@ -9,6 +9,11 @@ function createMetroConfig(projectRoot) {
     /[\\/](\.venv|\.mypy_cache|bench[\\/]node_modules)[\\/]/,
     new RegExp(`^${__dirname}/output/`),
   ];
+  // Babel inlines these settings. Without them in the cache key, a build keeps an earlier build's URLs.
+  config.cacheVersion += Object.entries(process.env)
+    .filter(([name]) => /^EXPO_PUBLIC_\w+_URL$/.test(name))
+    .sort()
+    .join();
   return config;
 }
 
