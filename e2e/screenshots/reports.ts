@@ -29,6 +29,7 @@ defineScenes('reports', async ({ t, isWide, openDemo, openDevice, capture }) => 
   await owner.createEntry(await owner.createLogbook(), { money });
   const ownPage = await openDevice(owner);
   await ownPage.goto('/report-templates');
+  await expect(getVisibleText(ownPage, t('reports.templates.empty.title'))).toBeVisible();
   await capture(ownPage, 'no-templates');
 
   await clickButton(ownPage, t('reports.templates.new'));

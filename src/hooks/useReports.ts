@@ -1,8 +1,9 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Schemas } from '../api/types';
 import type { EntryFilter } from '../domain/entries/filter';
+import { AppError } from '../domain/errors';
 import {
   includesPhotos,
   INITIAL_REPORT_OPTIONS,
@@ -20,7 +21,6 @@ import { useIsOnline, useRealtimeEvent, useSyncStatus } from './useSyncStatus';
 
 /** `report.done` ends the wait at once. Polling brings the progress, and a failure. */
 const POLL_INTERVAL_MS = 1000;
-const DOWNLOAD_TIMEOUT_MS = 30 * 60 * 1000;
 
 export type ReportRequest = Omit<Schemas['NewReport'], 'workspace_id' | 'language'>;
 
@@ -95,23 +95,31 @@ export function useReportRetry(report: Report) {
   );
 }
 
-export function useReportSharing({ file_url, file_name, mime }: Report) {
-  const { api, platform } = useWorkspace();
-  return useAction(
+export function useReportSharing(report: Report) {
+  const { api, platform, workspace } = useWorkspace();
+  const [receivedBytes, setReceivedBytes] = useState(0);
+  const action = useAction(
     async () => {
-      if (file_url === null || file_name === null) {
-        return;
-      }
-      const response = await api.send<ArrayBuffer>({
-        url: file_url,
-        responseType: 'arraybuffer',
-        timeout: DOWNLOAD_TIMEOUT_MS,
+      setReceivedBytes(0);
+      // The download bypasses the API client, so this request renews an expired token first.
+      const { file_url, file_name, mime } = await api.request('get', '/reports/{report_id}', {
+        path: { report_id: report.id },
+        query: { workspace_id: workspace.id },
       });
-      const bytes = new Uint8Array(response.data);
-      await platform.documents.shareFile({ name: file_name, mime, bytes });
+      if (file_url === null || file_name === null) {
+        throw new AppError('not_found', `Report ${report.id} has no file.`);
+      }
+      await platform.documents.shareDownload({
+        url: api.baseUrl + file_url,
+        headers: { Authorization: `Bearer ${api.tokens?.getAccessToken()}` },
+        name: file_name,
+        mime,
+        onProgress: setReceivedBytes,
+      });
     },
     { showsErrorInline: true },
   );
+  return { ...action, fraction: report.file_bytes ? receivedBytes / report.file_bytes : 0 };
 }
 
 /** The server's photo counts, for a format with photos. Only it knows what teammates have uploaded. */

@@ -1,36 +1,25 @@
 """Builders of report inputs, and readers of report files."""
 
-import hashlib
 from io import BytesIO
 from uuid import UUID
 
 from openpyxl import load_workbook
-from PIL import Image
 from pypdf import PdfReader
 
-from jornada.media.keys import get_original_key
 from jornada.media.models import Media
-from tests.support.changes import build_change, create_id
-
-
-def encode_image(color, size=(400, 300), image_format="JPEG", **options):
-    output = BytesIO()
-    Image.new("RGB", size, color).save(output, image_format, **options)
-    return output.getvalue()
-
-
-def build_reference(data, mime="image/jpeg"):
-    return {"id": create_id(), "mime": mime, "bytes": len(data), "sha256": hashlib.sha256(data).hexdigest()}
+from tests.support.audio import build_audio_attachment
+from tests.support.changes import build_change
+from tests.support.media import build_photo_attachment, build_reference
+from tests.support.signatures import SIGNATURE_PNG, build_signature
+from tests.support.team import build_create_comment
 
 
 def build_photo(data, **overrides):
-    fields = {"comment": "", "width": 400, "height": 300, "marked_from_id": None, "marks": []}
-    return {**build_reference(data), "type": "photo", **fields, **overrides}
+    return build_photo_attachment(data) | overrides
 
 
 def build_clip(**overrides):
-    fields = {"comment": "", "duration_ms": 20_000, "waveform": [], "corrected_transcript": None}
-    return {**build_reference(b"audio", "audio/mp4"), "type": "audio", **fields, **overrides}
+    return build_audio_attachment(b"audio") | overrides
 
 
 def build_money(amount, direction="cost", currency="EUR"):
@@ -42,28 +31,27 @@ def build_movement(item_name, quantity, direction, unit="bags"):
     return {"kind": "item_movement", **fields}
 
 
-def update_media(user, reference, **values):
+def store_transcript(user, clip, transcript):
     with user.server.runtime.begin_transaction() as transaction:
         clock = transaction.lock_workspace(UUID(user.workspace_id))
-        media = transaction.session.get_one(Media, (UUID(user.workspace_id), UUID(reference["id"])))
-        for name, value in {**values, "changed_at": clock.next_timestamp()}.items():
-            setattr(media, name, value)
+        media = transaction.session.get_one(Media, (UUID(user.workspace_id), UUID(clip["id"])))
+        media.transcript = transcript
+        media.changed_at = clock.next_timestamp()
 
 
-def store_media(user, reference, data):
-    key = get_original_key(UUID(user.workspace_id), UUID(reference["id"]))
-    user.server.runtime.services.file_store.write_file(key, BytesIO(data))
-    update_media(user, reference, is_uploaded=True)
+def add_comment(user, entry, text):
+    return user.apply_change(build_create_comment(entry, text))
 
 
-def store_transcript(user, clip, transcript):
-    update_media(user, clip, transcript=transcript, transcript_state="done")
+def sign_entry(user, entry, **overrides):
+    signature = user.apply_change(build_signature(entry, **overrides))
+    user.upload_media(signature["image"]["id"], SIGNATURE_PNG)
 
 
 def create_photo_entry(user, logbook_id, data, comment="", **content):
     photo = build_photo(data, comment=comment)
     entry = user.create_entry(logbook_id, attachments=[photo], **content)
-    store_media(user, photo, data)
+    user.upload_media(photo["id"], data)
     return entry
 
 
@@ -83,31 +71,8 @@ def create_template(user, logo_data=None, **overrides):
     logo = logo_data and build_reference(logo_data, "image/png")
     template = user.apply_change(build_create_template(logo=logo, **overrides))
     if logo:
-        store_media(user, logo, logo_data)
+        user.upload_media(logo["id"], logo_data)
     return template
-
-
-def add_comment(user, entry, text):
-    fields = {"logbook_id": entry["logbook_id"], "target_type": "entry", "target_id": entry["id"]}
-    fields |= {"text": text, "mentioned_user_ids": []}
-    return user.apply_change(build_change("comment", "create_comment", fields=fields))
-
-
-def sign_entry(user, entry, typed_name="Dana Kim", image_data=None, is_guest=False):
-    image_data = image_data or encode_image("black", (300, 100), "PNG")
-    image = build_reference(image_data, "image/png")
-    fields = {
-        "entry_id": entry["id"],
-        "logbook_id": entry["logbook_id"],
-        "is_guest": is_guest,
-        "typed_name": typed_name,
-        "image": image,
-        "version_id": entry["version_id"],
-        "entry_version": entry["version"],
-        "snapshot": entry["content"],
-    }
-    user.apply_change(build_change("signature", "sign_entry", fields=fields))
-    store_media(user, image, image_data)
 
 
 def request_report(user, report_format="pdf", **options):

@@ -4,18 +4,25 @@ from decimal import Decimal
 import pytest
 from openpyxl.utils.escape import unescape
 
+from jornada.reports import excel
 from tests.reports.support import (
     build_money,
     build_movement,
     create_template,
-    encode_image,
     generate_report,
     list_rows,
     read_workbook,
 )
 from tests.support.changes import build_change
+from tests.support.media import create_image
 
 
+@pytest.fixture(params=[excel.MAX_WRAPPED_ROW_COUNT, 0], ids=["wrapped", "compact"])
+def either_sheet_size(request, monkeypatch):
+    monkeypatch.setattr(excel, "MAX_WRAPPED_ROW_COUNT", request.param)
+
+
+@pytest.mark.usefixtures("either_sheet_size")
 def test_dates_and_amounts_are_real_values(owner, logbook_id):
     owner.create_entry(logbook_id, money=build_money("612.40"))
 
@@ -46,7 +53,7 @@ def test_light_header_colour_gets_dark_text(owner, logbook_id):
 
 def test_sheet_has_the_logo(owner, logbook_id):
     owner.create_entry(logbook_id)
-    template = create_template(owner, encode_image("green", image_format="PNG"))
+    template = create_template(owner, create_image(color="green", image_format="PNG"))
 
     assert len(read_workbook(owner, template_id=template["id"]).active._images) == 1
 
@@ -115,6 +122,7 @@ def test_late_entry_belongs_to_its_local_day(owner, logbook_id):
     assert list_rows(workbook.active)[0]["Date"] == datetime.fromisoformat("2027-01-10T23:30")
 
 
+@pytest.mark.usefixtures("either_sheet_size")
 @pytest.mark.parametrize("title", ["=1+1", "+34 600", "@SUM(A1)", "#N/A", "007"])
 def test_title_stays_a_text_cell(owner, logbook_id, title):
     owner.create_entry(logbook_id, title=title)
@@ -124,6 +132,7 @@ def test_title_stays_a_text_cell(owner, logbook_id, title):
     assert (cell.value, cell.data_type) == (title, "s")
 
 
+@pytest.mark.usefixtures("either_sheet_size")
 @pytest.mark.parametrize("text", ["first\vsecond", "literal _x000B_ text"])
 def test_control_characters_are_escaped_reversibly(owner, logbook_id, text):
     owner.create_entry(logbook_id, text=text)

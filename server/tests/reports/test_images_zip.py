@@ -5,16 +5,14 @@ from openpyxl import load_workbook
 
 from tests.reports.support import (
     build_photo,
-    build_reference,
     create_photo_entry,
     download_report,
-    encode_image,
     list_rows,
     request_report,
-    store_media,
 )
+from tests.support.media import build_reference, create_image
 
-PHOTO = encode_image("red")
+PHOTO = create_image(color="red")
 
 
 def read_zip(user):
@@ -27,11 +25,12 @@ def read_index(archive):
 
 def test_attachments_with_one_name_get_unique_names_without_a_directory(owner, logbook_id):
     files = [
-        {**build_reference(PHOTO), "type": "file", "file_name": "image.jpg", "comment": ""} for _ in range(2)
+        {**build_reference(PHOTO, "image/jpeg"), "type": "file", "file_name": "image.jpg", "comment": ""}
+        for _ in range(2)
     ]
     owner.create_entry(logbook_id, title="Baño 1/2", attachments=files)
     for file in files:
-        store_media(owner, file, PHOTO)
+        owner.upload_media(file["id"], PHOTO)
 
     assert read_zip(owner).namelist() == [
         "2027-01-11 0001-01 Baño 1-2.jpg",

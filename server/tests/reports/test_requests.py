@@ -3,7 +3,6 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
-from sqlalchemy import update
 
 from jornada.database import get_current_time
 from jornada.jobs.models import Job
@@ -14,7 +13,6 @@ from jornada.reports.models import Report
 from tests.reports.support import (
     build_photo,
     create_photo_entry,
-    encode_image,
     extract_text,
     generate_report,
     get_report,
@@ -22,8 +20,11 @@ from tests.reports.support import (
     request_report,
 )
 from tests.support.changes import create_id
+from tests.support.media import create_image
+from tests.support.rows import update_rows
+from tests.support.team import remove_member, set_access
 
-PHOTO = encode_image("red")
+PHOTO = create_image(color="red")
 
 
 @pytest.fixture
@@ -35,15 +36,6 @@ def list_report_ids(user):
     return [report["id"] for report in user.request("GET", "/reports?workspace_id={workspace_id}").json()]
 
 
-def remove_member(owner, member):
-    owner.request("DELETE", f"/workspaces/{{workspace_id}}/members/{member.id}").raise_for_status()
-
-
-def limit_access(owner, member, logbook_ids):
-    body = {"role": "member", "logbook_ids": logbook_ids}
-    owner.request("PUT", f"/workspaces/{{workspace_id}}/members/{member.id}", json=body).raise_for_status()
-
-
 def generate_on_full_disk(server, user):
     def write_file(key, source):
         raise OSError(errno.ENOSPC, "No space left on device")
@@ -53,8 +45,7 @@ def generate_on_full_disk(server, user):
         patch.setattr(server.runtime.services.file_store, "write_file", write_file)
         for _ in range(3):
             server.run_jobs()
-            with server.runtime.begin_transaction() as transaction:
-                transaction.session.execute(update(Job).values(leased_until=get_current_time()))
+            update_rows(server, Job, leased_until=get_current_time())
     return get_report(user, report_id).json()
 
 
@@ -161,7 +152,7 @@ def test_removed_member_cannot_download_their_report(owner, entry):
     member = owner.add_member("member")
     report = generate_report(member)
 
-    remove_member(owner, member)
+    remove_member(owner, member).raise_for_status()
 
     assert member.request("GET", report["file_url"]).status_code == 403
 
@@ -170,7 +161,7 @@ def test_member_who_lost_a_logbook_cannot_download_its_report(owner, entry):
     member = owner.add_member("member")
     report = generate_report(member)
 
-    limit_access(owner, member, [owner.create_logbook("Other")])
+    set_access(owner, member, "member", [owner.create_logbook("Other")]).raise_for_status()
 
     assert member.request("GET", report["file_url"]).status_code == 404
 
@@ -179,7 +170,7 @@ def test_access_lost_while_queued_narrows_the_report(server, owner, logbook_id, 
     owner.create_entry(owner.create_logbook("Payroll"))
     member = owner.add_member("member")
     report_id = request_report(member).json()["id"]
-    limit_access(owner, member, [logbook_id])
+    set_access(owner, member, "member", [logbook_id]).raise_for_status()
 
     server.run_jobs()
 
@@ -203,8 +194,7 @@ def test_failed_report_can_be_retried(server, owner, entry):
 
 def test_expired_report_is_deleted_with_its_file(server, owner, entry):
     report = generate_report(owner)
-    with server.runtime.begin_transaction() as transaction:
-        transaction.session.execute(update(Report).values(expires_at=get_current_time() - timedelta(hours=1)))
+    update_rows(server, Report, expires_at=get_current_time() - timedelta(hours=1))
 
     delete_expired_reports(server.runtime)
 

@@ -3,13 +3,13 @@ from pathlib import Path
 from uuid import UUID, uuid5
 
 import pytest
-from sqlalchemy import func, select
 
 from jornada.search import indexing
 from jornada.search.models import SearchDocument
 from jornada.text import normalize_text
 from tests.reports.support import add_comment, build_clip, build_photo, sign_entry, store_transcript
 from tests.support.changes import build_change, build_update_entry
+from tests.support.rows import count_rows
 
 CONTRACT_DIRECTORY = Path(__file__).parents[3] / "contracts"
 SEARCH_CONTRACT = json.loads((CONTRACT_DIRECTORY / "search.json").read_text())
@@ -134,10 +134,9 @@ def test_backlog_of_several_batches_is_indexed_whole(owner, logbook_id, monkeypa
 def test_scheduled_job_indexes_without_a_search(server, owner, logbook_id):
     owner.create_entry(logbook_id)
 
-    indexing.update_all_search_indexes(server.runtime)
+    server.run_job("update_search_indexes")
 
-    with server.runtime.begin_snapshot() as session:
-        assert session.scalar(select(func.count()).select_from(SearchDocument)) == 1
+    assert count_rows(server, SearchDocument) == 1
 
 
 def test_result_says_that_more_hits_exist(owner, logbook_id):

@@ -54,6 +54,9 @@ function ReadyReport({ report }: { report: Report }) {
       )}
       <ErrorNotice error={sharing.error} />
       <Stack gap="sm">
+        {sharing.isBusy && (
+          <ProgressBar label={t('reports.status.download')} fraction={sharing.fraction} />
+        )}
         <Button
           icon={isBrowser ? 'download-outline' : 'share-outline'}
           label={isBrowser ? t('reports.status.download') : t('common.share')}
@@ -121,7 +124,7 @@ function ReportSummary({ report }: { report: Report }) {
     <ListGroup>
       <ListRow
         leading={<FormatIcon format={report.format} />}
-        title={report.file_name ?? report.title}
+        title={[report.title, report.logbook_name].filter(Boolean).join(' · ')}
         subtitle={facts.filter(Boolean).join(' · ')}
       />
     </ListGroup>

@@ -39,6 +39,7 @@ export function SupplierSheet({ supplier = '', onChange, onClose }: SupplierShee
         hidesLabel
         icon="storefront-outline"
         label={t('entries.fields.supplier')}
+        placeholder={t('entries.fields.supplier')}
         hint={t('search.filters.supplierHint')}
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"

@@ -57,7 +57,8 @@ function findOriginalIndex(text: string, normalizedIndex: number): number {
 
 /** Returns one line of `text` that starts a few words before `index`. */
 function sliceExcerpt(text: string, index: number): string {
-  const start = Math.max(index - LEADING_CONTEXT_LENGTH, 0);
+  // Dropping only a word or two would save no line.
+  const start = index > 1.5 * LEADING_CONTEXT_LENGTH ? index - LEADING_CONTEXT_LENGTH : 0;
   const context = text.slice(start, index);
   const prefix = start === 0 ? context : `…${context.replace(/^\S*\s+/, '')}`;
   const suffix = index + EXCERPT_LENGTH < text.length ? '…' : '';

@@ -2,7 +2,7 @@ export const en = {
   label: 'Search entries',
   placeholder: 'Notes, items, people, transcripts',
   clearText: 'Clear search',
-  offline: 'Offline: searching only what is on this device.',
+  offline: 'Offline: searching this device only.',
   serverFailed: 'The server didn’t answer, so these results are only from this device.',
   resultCount_one: '{{count, number}} result',
   resultCount_other: '{{count, number}} results',

@@ -47,6 +47,8 @@ export function ReportBuilderScreen({ route, navigation }: ScreenProps<'ReportBu
   const hasDesign = format !== 'images_zip';
   const changeOptions = (changes: Partial<ReportOptions>) => setOptions({ ...options, ...changes });
   const shownReportId = sheetTarget === 'request' ? generation.data?.id : sheetTarget?.reportId;
+  const shownReport = recentReports.data?.find(({ id }) => id === shownReportId);
+  const isRequestShown = sheetTarget === 'request' && !generation.isSuccess;
 
   function generateReport() {
     setSheetTarget('request');
@@ -113,9 +115,9 @@ export function ReportBuilderScreen({ route, navigation }: ScreenProps<'ReportBu
           />
         )}
       </FormWithAside>
-      {sheetTarget && (
+      {(shownReport || isRequestShown) && (
         <ReportSheet
-          report={recentReports.data?.find(({ id }) => id === shownReportId)}
+          report={shownReport}
           requestError={generation.error}
           onClose={() => setSheetTarget(null)}
         />

@@ -85,7 +85,7 @@ def iterate_entries(
         .execution_options(yield_per=BATCH_ENTRY_COUNT)
     )
     for rows in result.partitions():
-        comments = load_comments(session, workspace_id, [row.id for row in rows if includes_comments])
+        comments = load_comments(session, workspace_id, [row.id for row in rows] if includes_comments else [])
         signatures = load_signatures(session, workspace_id, [row.id for row in rows if row.is_locked])
         transcripts = load_transcripts(
             session, workspace_id, [row.id for row in rows if row.content["attachments"]]

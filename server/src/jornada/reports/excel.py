@@ -10,6 +10,7 @@ from jornada.reports.filter_description import describe_filters
 from jornada.reports.source import ReportSource
 from jornada.reports.spreadsheet import (
     AMOUNT_FORMAT,
+    GENERAL_FORMAT,
     CellValue,
     SheetColumn,
     TableSheet,
@@ -22,6 +23,9 @@ from jornada.reports.totals import CurrencyTotal, Totals
 MAX_CELL_LENGTH = 32_000
 # Escaping makes a text at most seven times longer.
 MAX_UNCHECKED_LENGTH = MAX_CELL_LENGTH // 7
+# A larger sheet is data to filter, not a page to read. Its rows stay one line high, which spares the
+# writer a style per cell, and the spreadsheet program measuring every row.
+MAX_WRAPPED_ROW_COUNT = 5_000
 EXTRA_SHEET_LABEL_KEYS = ("totals", "stock", "long_texts")
 
 
@@ -72,7 +76,9 @@ def create_entry_sheet(workbook: Workbook, source: ReportSource, columns: list[E
     if not name or name.lower() in (labels[key].lower() for key in EXTRA_SHEET_LABEL_KEYS):
         name = labels["entries"]
     sheet_columns = [SheetColumn(labels[item.label_key], item.width, item.number_format) for item in columns]
-    sheet = TableSheet(workbook, name, sheet_columns)
+    sheet = TableSheet(
+        workbook, name, sheet_columns, wraps_text=source.scope.entry_count <= MAX_WRAPPED_ROW_COUNT
+    )
     subtitle = source.describe_scope()
     notes = [source.workspace.name, source.describe_generation(), describe_filters(source)]
     note = " · ".join(filter(None, notes))
@@ -139,7 +145,7 @@ def add_stock_sheet(workbook: Workbook, source: ReportSource) -> None:
         SheetColumn(labels["logbook"], 22),
         SheetColumn(labels["item"], 32),
         SheetColumn(labels["unit"], 10),
-        *(SheetColumn(labels[key], 14, "General") for key in ("stock_in", "stock_out", "balance")),
+        *(SheetColumn(labels[key], 14, GENERAL_FORMAT) for key in ("stock_in", "stock_out", "balance")),
         SheetColumn(labels["note"], 18),
     ]
     add_sheet(workbook, source, labels["stock"], source.describe_stock(), columns, rows)
@@ -150,8 +156,8 @@ def add_overflow_sheet(workbook: Workbook, source: ReportSource, rows: list[list
         return
     labels = source.labels
     columns = [
-        SheetColumn(labels["row"], 8, "0"),
-        SheetColumn(labels["number"], 8, "0"),
+        SheetColumn(labels["row"], 8, GENERAL_FORMAT),
+        SheetColumn(labels["number"], 8, GENERAL_FORMAT),
         SheetColumn(labels["column"], 16),
         SheetColumn(labels["text"], 120),
     ]

@@ -9,7 +9,7 @@ from jornada.reports.cell_texts import TEXT_GETTERS
 from jornada.reports.entries import ReportEntry
 from jornada.reports.schemas import ReportDesign
 from jornada.reports.source import ReportSource
-from jornada.reports.spreadsheet import AMOUNT_FORMAT, DATE_FORMAT, CellValue
+from jornada.reports.spreadsheet import AMOUNT_FORMAT, DATE_FORMAT, GENERAL_FORMAT, CellValue
 from jornada.reports.template_schemas import ReportColumn
 
 ValueGetter = Callable[[ReportSource, ReportEntry], CellValue]
@@ -61,7 +61,7 @@ def get_comments(source: ReportSource, entry: ReportEntry) -> CellValue:
 
 
 EXCEL_COLUMNS: dict[ReportColumn, list[ExcelColumn]] = {
-    "number": [ExcelColumn("number", 8, lambda source, entry: entry.number, "0")],
+    "number": [ExcelColumn("number", 8, lambda source, entry: entry.number, GENERAL_FORMAT)],
     "date": [ExcelColumn("date", 18, lambda source, entry: entry.local_timestamp, DATE_FORMAT)],
     "logbook": [create_text_column("logbook", 20)],
     "title": [create_text_column("title", 36)],
@@ -74,7 +74,7 @@ EXCEL_COLUMNS: dict[ReportColumn, list[ExcelColumn]] = {
     "item": [create_detail_column("item", 24, "item_name"), create_detail_column("sku", 14, "sku")],
     "quantity": [
         ExcelColumn("movement", 12, get_movement),
-        ExcelColumn("quantity", 12, get_quantity, "General"),
+        ExcelColumn("quantity", 12, get_quantity, GENERAL_FORMAT),
         create_detail_column("unit", 10, "unit"),
     ],
     "person": [
@@ -89,7 +89,7 @@ EXCEL_COLUMNS: dict[ReportColumn, list[ExcelColumn]] = {
         ExcelColumn("currency", 10, get_currency),
         ExcelColumn("direction", 14, get_money_direction),
     ],
-    "photos": [ExcelColumn("photos", 9, lambda source, entry: len(entry.photos) or None, "0")],
+    "photos": [ExcelColumn("photos", 9, lambda source, entry: len(entry.photos) or None, GENERAL_FORMAT)],
     "signatures": [create_text_column("signatures", 26)],
     "transcript": [create_text_column("transcript", 50)],
 }

@@ -25,11 +25,13 @@ def decode_image(data: bytes, max_edge: int) -> Image.Image:
     scale = min(max_edge / max(image.size), 1)
     # A JPEG decodes at a half, a quarter or an eighth of its size in a fraction of the time.
     image.draft("RGB", (max(int(image.width * scale), 1), max(int(image.height * scale), 1)))
+    if image.mode != "RGB":
+        image = image.convert("RGBA")
     image.thumbnail((max_edge, max_edge))
     ImageOps.exif_transpose(image, in_place=True)
-    if image.has_transparency_data:
-        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
-    return image if image.mode == "RGB" else image.convert("RGB")
+    if image.mode == "RGBA":
+        return Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
+    return image
 
 
 def prepare_image(data: bytes | None, max_edge: int, extension: str) -> PreparedImage | None:

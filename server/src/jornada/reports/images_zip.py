@@ -12,7 +12,7 @@ from jornada.reports.entries import ReportEntry
 from jornada.reports.excel import add_sheet
 from jornada.reports.file_names import sanitize_file_name
 from jornada.reports.source import ReportSource
-from jornada.reports.spreadsheet import DATE_FORMAT, CellValue, SheetColumn
+from jornada.reports.spreadsheet import DATE_FORMAT, GENERAL_FORMAT, CellValue, SheetColumn
 from jornada.search.documents import list_image_files
 
 # The years that a zip entry's timestamp can hold.
@@ -88,7 +88,7 @@ def build_index(source: ReportSource, rows: list[list[CellValue]]) -> bytes:
     columns = [
         SheetColumn(labels["file"], 56),
         SheetColumn(labels["logbook"], 22),
-        SheetColumn(labels["number"], 8, "0"),
+        SheetColumn(labels["number"], 8, GENERAL_FORMAT),
         SheetColumn(labels["date"], 18, DATE_FORMAT),
         SheetColumn(labels["title"], 36),
         SheetColumn(labels["comment"], 44),

@@ -1,13 +1,9 @@
-from collections.abc import Iterator
-from typing import BinaryIO
-from urllib.parse import quote
 from uuid import UUID
 
 from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
 
 from jornada.dependencies import CurrentCaller, CurrentRuntime
-from jornada.limits import MEGABYTE
 from jornada.reports import service
 from jornada.reports.schemas import NewReport, ReportScope, ReportView, ScopeSummary
 from jornada.reports.scope import measure_scope
@@ -58,16 +54,4 @@ def download_report(
 ) -> StreamingResponse:
     with runtime.begin_snapshot() as session:
         report = service.load_report(session, load_access(session, workspace_id, caller.user_id), report_id)
-    file = service.open_report_file(runtime, report)
-    headers = {
-        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file.name, safe='')}",
-        "Content-Length": str(file.byte_count),
-        "Cache-Control": "private, no-store",
-    }
-    return StreamingResponse(iterate_chunks(file.stream), media_type=file.mime, headers=headers)
-
-
-def iterate_chunks(stream: BinaryIO) -> Iterator[bytes]:
-    with stream:
-        while chunk := stream.read(MEGABYTE):
-            yield chunk
+    return service.build_file_response(runtime.services.file_store, report)

@@ -1,16 +1,16 @@
 """Requests for reports, and who may see them."""
 
-from dataclasses import dataclass
 from datetime import timedelta
-from typing import BinaryIO
 from uuid import UUID, uuid4
 
+from fastapi.responses import StreamingResponse
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from jornada.auth.models import User
 from jornada.database import get_current_time
 from jornada.errors import ApiError, ErrorCode
+from jornada.media.downloads import build_attachment_response
 from jornada.rate_limits import RateLimit, enforce_rate_limit
 from jornada.reports.file_names import MIME_TYPES, get_report_key
 from jornada.reports.labels import LABELS
@@ -19,6 +19,7 @@ from jornada.reports.schemas import NewReport, ReportDesign, ReportView
 from jornada.reports.scope import Scope, measure_scope, validate_scope
 from jornada.runtime import Runtime, Transaction
 from jornada.search.service import begin_search
+from jornada.services import FileStore
 from jornada.workspaces.access import Access, load_access
 from jornada.workspaces.models import Workspace
 
@@ -27,14 +28,6 @@ REPORT_RETENTION = timedelta(days=7)
 RECENT_REPORT_COUNT = 20
 STANDARD_HEADER_COLOR = "#2463EB"
 REPORT_RATE_LIMIT = RateLimit("report", max_request_count=120, window=timedelta(hours=1))
-
-
-@dataclass(frozen=True)
-class ReportFile:
-    name: str
-    mime: str
-    byte_count: int
-    stream: BinaryIO
 
 
 def create_report(runtime: Runtime, user_id: UUID, request: NewReport) -> ReportView:
@@ -134,14 +127,14 @@ def load_report(session: Session, access: Access, report_id: UUID) -> Report:
     return report
 
 
-def open_report_file(runtime: Runtime, report: Report) -> ReportFile:
+def build_file_response(file_store: FileStore, report: Report) -> StreamingResponse:
     if report.file_name is None or report.file_bytes is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Report {report.id} has status {report.status!r} and no file.")
     try:
-        stream = runtime.services.file_store.open_file(get_report_key(report.workspace_id, report.id))
+        stream = file_store.open_file(get_report_key(report.workspace_id, report.id))
     except FileNotFoundError:
         raise ApiError(ErrorCode.NOT_FOUND, f"The file of report {report.id} has been deleted.") from None
-    return ReportFile(report.file_name, MIME_TYPES[report.format], report.file_bytes, stream)
+    return build_attachment_response(stream, report.file_name, MIME_TYPES[report.format], report.file_bytes)
 
 
 def build_view(report: Report) -> ReportView:

@@ -23,6 +23,7 @@ MAX_SHEET_NAME_LENGTH = 31
 HEADER_ROW_NUMBER = 5
 LOGO_BOX_PIXELS = (180, 72)
 DATE_FORMAT = "d mmm yyyy hh:mm"
+GENERAL_FORMAT = "General"
 AMOUNT_FORMAT = "#,##0.00"
 # XML cannot hold these characters, so the file format spells them `_x000B_`. Text that already looks
 # like such an escape has its underscore escaped.
@@ -57,6 +58,13 @@ def create_font(color: str, size: int = 11, *, is_bold: bool = False) -> Font:
     return Font(name="Calibri", size=size, bold=is_bold, color=f"FF{color[1:]}")
 
 
+def needs_cell(column: SheetColumn, value: CellValue) -> bool:
+    """Return whether openpyxl would misread or misformat `value`. It writes a bare value much faster."""
+    if isinstance(value, str):
+        return value[0] in "=#" or "_x" in value or not value.isprintable()
+    return column.number_format != GENERAL_FORMAT
+
+
 def set_cell_value(cell: Cell, value: CellValue) -> Cell:
     if isinstance(value, str):
         cell.value = escape_text(value)
@@ -70,8 +78,11 @@ def set_cell_value(cell: Cell, value: CellValue) -> Cell:
 class TableSheet:
     """A sheet with three title rows, a frozen header with filters, and rows appended one by one."""
 
-    def __init__(self, workbook: Workbook, name: str, columns: Sequence[SheetColumn]) -> None:
+    def __init__(
+        self, workbook: Workbook, name: str, columns: Sequence[SheetColumn], *, wraps_text: bool = True
+    ) -> None:
         self.sheet = workbook.create_sheet(name)
+        self.wraps_text = wraps_text
         self.columns = columns
         self.row_count = 0
         # One styled cell per column is reused for every row, because assigning a style is slow.
@@ -118,12 +129,15 @@ class TableSheet:
         self.sheet.add_image(image, f"{get_column_letter(column_number)}1")
 
     def append_row(self, values: Sequence[CellValue]) -> None:
-        self.sheet.append(
-            [
-                None if value is None or value == "" else set_cell_value(cell, value)
-                for cell, value in zip(self.body_cells, values, strict=True)
-            ]
-        )
+        row: list[CellValue | Cell] = []
+        for column, cell, value in zip(self.columns, self.body_cells, values, strict=True):
+            if value is None or value == "":
+                row.append(None)
+            elif self.wraps_text or needs_cell(column, value):
+                row.append(set_cell_value(cell, value))
+            else:
+                row.append(value)
+        self.sheet.append(row)
         self.row_count += 1
 
     def end_table(self) -> None:
@@ -147,6 +161,7 @@ class TableSheet:
     def create_body_cell(self, column: SheetColumn) -> Cell:
         cell = WriteOnlyCell(self.sheet)
         horizontal = "left" if column.number_format == DATE_FORMAT else None
-        cell.alignment = Alignment(horizontal, vertical="top", wrap_text=column.number_format is None)
-        cell.number_format = column.number_format or "General"
+        if self.wraps_text:
+            cell.alignment = Alignment(horizontal, vertical="top", wrap_text=column.number_format is None)
+        cell.number_format = column.number_format or GENERAL_FORMAT
         return cell

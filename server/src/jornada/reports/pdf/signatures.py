@@ -18,7 +18,7 @@ DRAWING_CENTER = 0.64
 
 def write_signature(document: Document, signature: ReportSignature) -> None:
     text_left, text_width = document.left + PADDING, document.width * TEXT_WIDTH
-    name_lines = wrap_text(signature.typed_name, BODY_BOLD, text_width)
+    name_lines = wrap_text(" ".join(signature.typed_name.split()), BODY_BOLD, text_width)
     fact_lines = wrap_text(describe_signature(document, signature), CAPTION, text_width)
     name_height = len(name_lines) * BODY_BOLD.line_height
     text_height = name_height + len(fact_lines) * CAPTION.line_height
