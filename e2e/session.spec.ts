@@ -1,6 +1,6 @@
 import { chromium } from '@playwright/test';
 
-import { ApiUser } from './support/api';
+import { ApiUser, requestJson } from './support/api';
 import { findChromium } from './support/chromium';
 import {
   clickButton,
@@ -116,6 +116,23 @@ test('a shared link opens its entry after the first choice of a workspace', asyn
   );
 
   await clickButton(page, /^Ribera Works/);
+
+  await expect(page.getByRole('heading', { name: 'Rebar count' })).toBeVisible();
+});
+
+test('a link to an entry of another workspace opens that workspace', async ({
+  owner,
+  openDevice,
+}) => {
+  const client = await ApiUser.createOwner();
+  const entry = await client.createEntry(await client.createLogbook(), { title: 'Rebar count' });
+  const page = await openDevice(owner);
+  await requestJson('POST', `/dev/workspaces/${client.workspace.id}/members`, {
+    user_id: owner.id,
+    role: 'viewer',
+  });
+
+  await page.goto(`/entries/${entry.id}`);
 
   await expect(page.getByRole('heading', { name: 'Rebar count' })).toBeVisible();
 });

@@ -22,6 +22,7 @@ import { WorkspacePickerScreen } from '../screens/workspaces/WorkspacePickerScre
 import { useAccount } from '../store/contexts';
 import { useColors, useColorSchemeName } from '../theme';
 import { HomeTabs } from './HomeTabs';
+import { LinkedWorkspaceSwitch } from './LinkedWorkspaceSwitch';
 import { PICKER_LINKING_CONFIG, WORKSPACE_LINKING_CONFIG } from './linking';
 import { WORKSPACE_ROUTES, type RootParams } from './routes';
 
@@ -116,6 +117,7 @@ export function RootNavigator({ initialPath }: { initialPath?: string }) {
       </RootStack.Navigator>
       {currentWorkspace && (
         <>
+          {isReady && <LinkedWorkspaceSwitch navigationRef={navigationRef} />}
           <UpgradePrompt />
           <InboxNotifier />
           <InvitationNotifier />
