@@ -104,10 +104,11 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
   }
 
   const port = await findFreePort();
+  // Clients close an idle connection before Uvicorn does, so that none reuses one as it closes.
   const children = [
     startModule(
       'api',
-      `uvicorn ${application} --port ${port} --workers ${apiProcessCount} --no-access-log --timeout-graceful-shutdown 2`,
+      `uvicorn ${application} --port ${port} --workers ${apiProcessCount} --no-access-log --timeout-keep-alive 75 --timeout-graceful-shutdown 2`,
     ),
   ];
   if (startsWorker) {

@@ -18,6 +18,8 @@ import { uploadReadyFiles } from './uploaders/uploadQueue';
 
 // Covers a WebSocket that a proxy blocks or that has died without closing.
 const POLL_INTERVAL_MS = 60_000;
+// A save's own push and its echo on the WebSocket share one pull, after those of the other devices.
+const PULL_DELAY_AFTER_SAVE_MS = 100;
 
 type Phase = 'records' | 'uploads';
 
@@ -42,6 +44,7 @@ export class DeviceSyncEngine implements SyncEngine {
   private abortController = new AbortController();
   private unsubscribers: (() => void)[] = [];
   private syncTimer: ReturnType<typeof setTimeout> | undefined;
+  private pullDelayTimer: ReturnType<typeof setTimeout> | undefined;
   private pullScope: PullScope = new Set();
   private failureCount = 0;
   private isStarted = false;
@@ -77,6 +80,8 @@ export class DeviceSyncEngine implements SyncEngine {
     this.realtime.close();
     this.abortController.abort();
     clearTimeout(this.syncTimer);
+    clearTimeout(this.pullDelayTimer);
+    this.pullDelayTimer = undefined;
     await Promise.all(
       [this.recordTask, this.uploadTask, this.cacheTask].map(task => task.waitUntilIdle()),
     );
@@ -118,6 +123,10 @@ export class DeviceSyncEngine implements SyncEngine {
   private handleCommit(topics: ReadonlySet<string>): void {
     this.hasMediaChanged ||= topics.has('media');
     if (topics.has(UNSENT_WORK_TOPIC)) {
+      this.pullDelayTimer ??= setTimeout(() => {
+        this.pullDelayTimer = undefined;
+        this.requestSync([]);
+      }, PULL_DELAY_AFTER_SAVE_MS);
       this.requestSync([]);
     }
   }
@@ -145,6 +154,17 @@ export class DeviceSyncEngine implements SyncEngine {
       workspaceIds === 'all' || this.pullScope === 'all'
         ? 'all'
         : new Set([...this.pullScope, ...workspaceIds]);
+  }
+
+  private takePullScope(pushedIds: string[]): PullScope {
+    // After a failure, any workspace may have changes that were not pulled.
+    this.extendPullScope(this.errors.records ? 'all' : pushedIds);
+    const scope = this.pullScope;
+    if (scope !== 'all' && this.pullDelayTimer !== undefined) {
+      return new Set();
+    }
+    this.pullScope = new Set();
+    return scope;
   }
 
   private requestSync(workspaceIds: string[] | 'all'): void {
@@ -196,12 +216,9 @@ export class DeviceSyncEngine implements SyncEngine {
   }
 
   private async runRecordPhase(): Promise<void> {
-    // After a failure, any workspace may have changes that were not pulled.
-    const scope = this.errors.records ? 'all' : this.pullScope;
-    this.pullScope = new Set();
     this.status.setState({ isSyncing: true });
     await this.runPhase('records', async context => {
-      await syncRecords(context, scope);
+      await syncRecords(context, pushedIds => this.takePullScope(pushedIds));
       this.status.setState({ lastSyncedAt: new Date().toISOString() });
     });
     const isOnline = this.isConnected && !hasErrorCode(this.errors.records, 'network_unreachable');

@@ -16,7 +16,7 @@ import {
 } from '../repositories/pullRepository';
 import { deleteWorkspace, getWorkspace, storeWorkspace } from '../repositories/workspaceRepository';
 import type { SyncContext } from './context';
-import { getTransferTimeout, waitForBoth, yieldToNetwork } from './timing';
+import { getTransferTimeout, runDuringRequest } from './timing';
 import { WorkingSet } from './WorkingSet';
 
 type Page = Schemas['PullResponse'];
@@ -161,12 +161,11 @@ async function pullPages(context: SyncContext, workspaceId: string): Promise<voi
       break;
     }
     // The server reads the next page while the device stores this one.
-    const [currentPage, currentCursor] = [page, cursor];
-    const storing: Promise<PullCursor> = yieldToNetwork().then(() =>
+    const currentPage = page;
+    const currentCursor: PullCursor = cursor;
+    [page, cursor] = await runDuringRequest(fetchPage(context, workspaceId, page.next_since), () =>
       storePage(context, currentPage, currentCursor),
     );
-    page = await waitForBoth(fetchPage(context, workspaceId, page.next_since), storing);
-    cursor = await storing;
     reportProgress(context, workspaceId, cursor);
   }
   const lastCursor = await storePage(context, page, cursor);

@@ -5,7 +5,7 @@ import { getDefinition } from '../repositories/definitions';
 import { listUnsettledItems, type StoredOutboxItem } from '../repositories/outboxRepository';
 import type { SyncContext } from './context';
 import { isBlocking, storeOutcomes, type PushOutcome } from './pushResults';
-import { getTransferTimeout, waitForBoth, yieldToNetwork } from './timing';
+import { getTransferTimeout, runDuringRequest } from './timing';
 
 // In UTF-16 code units, each at most 3 bytes of UTF-8, so a batch stays below the server's limit.
 const MAX_BATCH_LENGTH = MEGABYTE;
@@ -96,22 +96,22 @@ async function pushBatch(
 export async function pushWorkspace(context: SyncContext, workspaceId: string): Promise<void> {
   const heldIds = new Set<string>();
   let hasServerFailure = false;
+  let unstoredOutcomes: PushOutcome[] = [];
   let batch = await readBatch(context, workspaceId, 0);
-  let outcomes = await pushBatch(context, workspaceId, batch, heldIds);
-  for (let lastItem = batch.at(-1); lastItem; lastItem = batch.at(-1)) {
-    const previousOutcomes = outcomes;
-    hasServerFailure ||= outcomes.some(outcome => outcome.status === 500);
-    batch = await readBatch(context, workspaceId, lastItem.sequence);
-    if (batch.length === 0) {
-      await storeOutcomes(context, workspaceId, previousOutcomes);
-    } else {
-      // The server works on the next batch while the device stores the results of this one.
-      outcomes = await waitForBoth(
-        pushBatch(context, workspaceId, batch, heldIds),
-        yieldToNetwork().then(() => storeOutcomes(context, workspaceId, previousOutcomes)),
-      );
-    }
+  while (batch.length > 0) {
+    const previousOutcomes = unstoredOutcomes;
+    const lastSequence = batch.at(-1)?.sequence ?? 0;
+    // While the server applies this batch, the device stores the previous one and reads the next.
+    [unstoredOutcomes, batch] = await runDuringRequest(
+      pushBatch(context, workspaceId, batch, heldIds),
+      async () => {
+        await storeOutcomes(context, workspaceId, previousOutcomes);
+        return readBatch(context, workspaceId, lastSequence);
+      },
+    );
+    hasServerFailure ||= unstoredOutcomes.some(outcome => outcome.status === 500);
   }
+  await storeOutcomes(context, workspaceId, unstoredOutcomes);
   if (hasServerFailure) {
     throw new AppError(
       'internal_error',

@@ -5,7 +5,7 @@ import type { SyncContext } from './context';
 import { pullWorkspace } from './pull';
 import { pushWorkspace } from './push';
 
-/** The workspaces to pull, besides those that are pushed. `all` refreshes the workspace list too. */
+/** The workspaces to pull. `all` refreshes the workspace list too. */
 export type PullScope = Set<string> | 'all';
 
 /** Stores the workspaces that are new. A pull updates each of the others, or finds it gone. */
@@ -22,8 +22,14 @@ async function addNewWorkspaces({ api, database, signal }: SyncContext): Promise
   });
 }
 
-/** Pushes, then pulls. A failed step does not stop the others; the first failure rejects at the end. */
-export async function syncRecords(context: SyncContext, scope: PullScope): Promise<void> {
+/**
+ * Pushes, then pulls what `takePullScope` returns for the pushed workspaces. A failed step does not
+ * stop the others; the first failure rejects at the end.
+ */
+export async function syncRecords(
+  context: SyncContext,
+  takePullScope: (pushedIds: string[]) => PullScope,
+): Promise<void> {
   const { database } = context;
   const failures: unknown[] = [];
   const addFailure = (error: unknown) => void failures.push(error);
@@ -32,6 +38,7 @@ export async function syncRecords(context: SyncContext, scope: PullScope): Promi
   for (const workspaceId of pushedIds) {
     await pushWorkspace(context, workspaceId).catch(addFailure);
   }
+  const scope = takePullScope(pushedIds);
   if (scope === 'all') {
     await addNewWorkspaces(context).catch(error => {
       // Without an answer to this small request, each pull would only wait for its timeout.
@@ -42,8 +49,10 @@ export async function syncRecords(context: SyncContext, scope: PullScope): Promi
     });
   }
   const requestedIds =
-    scope === 'all' ? (await listWorkspaces(database)).map(workspace => workspace.id) : scope;
-  for (const workspaceId of new Set([...pushedIds, ...requestedIds])) {
+    scope === 'all'
+      ? new Set([...pushedIds, ...(await listWorkspaces(database)).map(workspace => workspace.id)])
+      : scope;
+  for (const workspaceId of requestedIds) {
     await pullWorkspace(context, workspaceId).catch(addFailure);
   }
   if (failures.length > 0) {

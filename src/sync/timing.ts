@@ -15,17 +15,15 @@ export function getTransferTimeout(byteCount: number): number {
   return BASE_TIMEOUT_MS + Math.ceil(byteCount / MIN_BYTES_PER_MS);
 }
 
-/** Lets a request that has just started leave the device before the caller blocks the thread. */
-export function yieldToNetwork(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
-
-/** Waits for both promises, also when one rejects, and returns the value of the first. */
-export async function waitForBoth<Value>(
-  first: Promise<Value>,
-  second: Promise<unknown>,
-): Promise<Value> {
-  await Promise.allSettled([first, second]);
-  await second;
-  return first;
+/** Runs `work` while `request` is in flight. It waits for both, also when one of them rejects. */
+export async function runDuringRequest<Response, Result>(
+  request: Promise<Response>,
+  work: () => Promise<Result>,
+): Promise<[Response, Result]> {
+  const isSettled = Promise.allSettled([request]);
+  // The request leaves the device before `work` blocks the thread. Android pauses the timers of an
+  // app in the background, so the response also ends the wait.
+  await Promise.race([isSettled, new Promise(resolve => setTimeout(resolve, 0))]);
+  const result = await work().finally(() => isSettled);
+  return [await request, result];
 }
