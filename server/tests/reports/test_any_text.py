@@ -28,7 +28,7 @@ def test_report_completes_with_awkward_text_in_every_field(owner, report_format,
     entry = create_photo_entry(
         owner,
         owner.create_logbook(text),
-        create_image((2000, 3)),
+        create_image(),
         comment=text,
         title=text,
         text=text,

@@ -6,7 +6,6 @@ from io import BytesIO
 from PIL import Image, ImageOps
 
 GRAPHIC_MAX_EDGE = 512
-PHOTO_JPEG_QUALITY = 78
 # Pillow raises these for a file that is not a complete image.
 DECODING_ERRORS = (OSError, ValueError, SyntaxError, Image.DecompressionBombError)
 
@@ -34,7 +33,7 @@ def decode_image(data: bytes, max_edge: int) -> Image.Image:
     return image
 
 
-def prepare_image(data: bytes | None, max_edge: int, extension: str) -> PreparedImage | None:
+def prepare_image(data: bytes | None, max_edge: int, extension: str, **options: int) -> PreparedImage | None:
     """Return None where `data` is None or cannot be decoded."""
     if data is None:
         return None
@@ -43,12 +42,12 @@ def prepare_image(data: bytes | None, max_edge: int, extension: str) -> Prepared
     except DECODING_ERRORS:
         return None
     output = BytesIO()
-    image.save(output, extension, quality=PHOTO_JPEG_QUALITY)
+    image.save(output, extension, **options)
     return PreparedImage(output.getvalue(), extension, image.width, image.height)
 
 
-def prepare_photo(data: bytes | None, max_edge: int) -> PreparedImage | None:
-    return prepare_image(data, max_edge, "jpeg")
+def prepare_photo(data: bytes | None, max_edge: int, quality: int) -> PreparedImage | None:
+    return prepare_image(data, max_edge, "jpeg", quality=quality)
 
 
 def prepare_graphic(data: bytes | None) -> PreparedImage | None:

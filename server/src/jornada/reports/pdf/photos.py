@@ -9,6 +9,7 @@ from jornada.reports.entries import ReportEntry
 from jornada.reports.images import fit_size, prepare_photo
 from jornada.reports.pdf.document import Document, ImageFile, TextBlock
 from jornada.reports.pdf.text import CAPTION, CAPTION_BOLD, measure_text, wrap_text
+from jornada.reports.scope import MAX_REPORT_PHOTO_COUNT
 
 PHOTO_GAP = 10
 CAPTION_GAP = 4
@@ -20,8 +21,13 @@ MIN_ASPECT_RATIO = 0.55
 MAX_CAPTION_LINE_COUNT = 6
 # ReportLab holds the whole file in memory, so a report with more photos embeds smaller ones. Each edge
 # divides the app's 2048 pixels, which lets a JPEG decode directly at that size.
-PHOTO_EDGES_BY_MAX_COUNT = {12: 2048, 600: 1024}
-SMALLEST_PHOTO_EDGE = 512
+PHOTO_ENCODINGS = [
+    # The largest photo count, the long edge in pixels, and the JPEG quality.
+    (12, 2048, 80),
+    (200, 1024, 80),
+    (600, 1024, 55),
+    (MAX_REPORT_PHOTO_COUNT, 512, 60),
+]
 
 
 @dataclass(frozen=True)
@@ -45,13 +51,12 @@ def prepare_photos(
 ) -> Iterator[ImageFile | None]:
     """Start decoding the photos of `entries` on `executor`, and return their files in order."""
     media_ids = [photo["id"] for entry in entries for photo in entry.photos]
-    max_edge = next(
-        (edge for max_count, edge in PHOTO_EDGES_BY_MAX_COUNT.items() if len(media_ids) <= max_count),
-        SMALLEST_PHOTO_EDGE,
+    max_edge, quality = next(
+        (edge, quality) for max_count, edge, quality in PHOTO_ENCODINGS if len(media_ids) <= max_count
     )
 
     def store_photo(media_id: str) -> ImageFile | None:
-        return document.store_image(prepare_photo(document.source.read_media(media_id), max_edge))
+        return document.store_image(prepare_photo(document.source.read_media(media_id), max_edge, quality))
 
     return executor.map(store_photo, media_ids)
 
