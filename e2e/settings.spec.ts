@@ -48,7 +48,9 @@ test('a renamed workspace shows its new name', async ({ owner, openDevice }) => 
   await page.getByRole('textbox').fill('Ribera Bridges');
   await clickButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: /^Ribera Bridges/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Ribera Bridges: switch workspace' }),
+  ).toBeVisible();
 });
 
 test('a revoked device is signed out while it is open', async ({ owner, openDevice }) => {

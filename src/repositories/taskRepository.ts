@@ -35,7 +35,7 @@ export function matchesTaskFilter(task: Task, { assigneeId, logbookId }: TaskFil
  * task has been pushed, and the task's new copy has not been pulled yet.
  */
 const UNREFLECTED_ENTRIES = `
-  INDEXED BY entries_by_task
+  INDEXED BY progress_by_editor
   LEFT JOIN tasks AS linked ON linked.id = entries.task_id AND linked.workspace_id = entries.workspace_id
   WHERE entries.task_id IS NOT NULL AND entries.workspace_id = ? AND entries.editor_id = ?
     AND entries.sync_state <> 'rejected'
@@ -167,7 +167,8 @@ export function listProgressEntries(
   return selectRecords(
     database,
     'entry',
-    'WHERE task_id = ? AND workspace_id = ? AND is_deleted = 0 ORDER BY local_timestamp DESC',
+    `INDEXED BY entries_by_task
+     WHERE task_id = ? AND workspace_id = ? AND is_deleted = 0 ORDER BY local_timestamp DESC`,
     [taskId, workspace.id],
   );
 }

@@ -131,3 +131,13 @@ def test_assigning_oneself_notifies_nobody(server, owner, logbook_id):
     owner.apply_change(build_create_task(logbook_id, owner))
     server.run_jobs()
     assert (server.list_emails(owner.email), owner.pull_records("notification")) == ([], [])
+
+
+def test_a_later_assignment_sends_an_email_of_its_own(server, member, create_task):
+    for title in ("Strip topsoil", "Compact"):
+        create_task(title=title)
+        server.run_jobs()
+    assert [email["Subject"] for email in server.list_emails(member.email)] == [
+        "New task: Compact",
+        "New task: Strip topsoil",
+    ]

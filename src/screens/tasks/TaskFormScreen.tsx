@@ -13,6 +13,7 @@ import {
   Header,
   Screen,
   ScrollContent,
+  SkeletonList,
   UnavailableScreen,
 } from '../../components/ui';
 import { getTaskFields } from '../../domain/tasks/changes';
@@ -151,7 +152,13 @@ export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>) {
     );
   }
   if (!allLogbooks || sourceTask === undefined || members.length === 0) {
-    return null;
+    return (
+      <Screen header={<Header title={t('tasks.task')} leading="close" />}>
+        <ScrollContent>
+          <SkeletonList />
+        </ScrollContent>
+      </Screen>
+    );
   }
 
   const today = getNow().date;

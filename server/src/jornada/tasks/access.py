@@ -35,6 +35,8 @@ def can_read_task(access: Access, task: Task) -> bool:
 
 def find_access(session: Session, workspace_id: UUID, user_id: UUID | None) -> Access | None:
     """Return None unless `user_id` is an active member."""
+    if user_id is None:
+        return None
     row = session.execute(
         SELECT_ACTIVE_ACCESS.where(Member.workspace_id == workspace_id, Member.id == user_id)
     ).first()

@@ -22,7 +22,14 @@ from jornada.tasks.schemas import (
     TaskReopening,
     UpdateTask,
 )
-from jornada.tasks.service import assign_task, find_task, is_assignable, set_schedule, spawn_successor
+from jornada.tasks.service import (
+    announce_assignment,
+    assign_task,
+    find_task,
+    is_assignable,
+    set_schedule,
+    spawn_successor,
+)
 from jornada.tasks.status import COMPLETE_PERCENT, list_counted_points, update_status
 from jornada.workspaces.access import WriteContext
 from jornada.workspaces.models import Member
@@ -77,6 +84,7 @@ def create_task(context: WriteContext, change: CreateTask) -> None:
         logbook_id=fields.logbook_id,
         title=fields.title,
         instructions=fields.instructions,
+        assignee_id=assignee_id,
         creator_id=context.access.user_id,
         created_at=change.client_created_at,
         status="open",
@@ -84,8 +92,9 @@ def create_task(context: WriteContext, change: CreateTask) -> None:
         checklist=[line.model_dump(mode="json") | UNCHECKED for line in fields.checklist],
     )
     set_schedule(task, fields.schedule)
+    if assignee_id is not None:
+        announce_assignment(context, task, assignee_id)
     context.session.add(task)
-    assign_task(context, task, assignee_id)
 
 
 def update_task(context: WriteContext, task: Task, edits: TaskEdits) -> None:

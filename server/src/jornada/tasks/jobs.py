@@ -14,7 +14,7 @@ EMAIL_ASSIGNMENTS_JOB_NAME = "email_assignments"
 
 
 def email_assignments(runtime: Runtime, workspace_id: str, assignee_id: str, assigner_id: str) -> None:
-    """Each assignment enqueues this job. The first to run claims them all, so a batch sends one email."""
+    """Send one email for all the tasks of `assignee_id` that await one."""
     with runtime.begin_transaction() as transaction:
         session = transaction.session
         workspace = session.get(Workspace, UUID(workspace_id))
@@ -40,4 +40,4 @@ def email_assignments(runtime: Runtime, workspace_id: str, assignee_id: str, ass
             enqueue_email(transaction, content)
 
 
-JOBS = [JobDefinition(EMAIL_ASSIGNMENTS_JOB_NAME, email_assignments)]
+JOBS = [JobDefinition(EMAIL_ASSIGNMENTS_JOB_NAME, email_assignments, max_attempt_count=100)]

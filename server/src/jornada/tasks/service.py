@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from jornada.activity.service import Topic, notify_users, record_activity
 from jornada.comments.models import Comment
@@ -68,13 +68,22 @@ def announce_assignment(context: WriteContext, task: Task, assignee_id: UUID) ->
         workspace_id=task.workspace_id,
         record_ids=[task.id],
     )
-    task.awaits_email = True
-    context.transaction.enqueue_job(
-        EMAIL_ASSIGNMENTS_JOB_NAME,
-        workspace_id=str(task.workspace_id),
-        assignee_id=str(assignee_id),
-        assigner_id=str(context.access.user_id),
+    enqueue_assignment_email(context, task, assignee_id)
+
+
+def enqueue_assignment_email(context: WriteContext, task: Task, assignee_id: UUID) -> None:
+    """While another task awaits its email, that task's job is still to run, and covers this one too."""
+    has_pending_job = exists().where(
+        Task.workspace_id == task.workspace_id, Task.assignee_id == assignee_id, Task.awaits_email
     )
+    if not context.session.scalar(select(has_pending_job)):
+        context.transaction.enqueue_job(
+            EMAIL_ASSIGNMENTS_JOB_NAME,
+            workspace_id=str(task.workspace_id),
+            assignee_id=str(assignee_id),
+            assigner_id=str(context.access.user_id),
+        )
+    task.awaits_email = True
 
 
 def list_open_tasks(context: WriteContext, assignee_id: UUID) -> list[Task]:
