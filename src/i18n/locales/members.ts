@@ -180,7 +180,7 @@ export const es: typeof en = {
     taskRecipient_one: '¿Quién asume su tarea abierta?',
     taskRecipient_other: '¿Quién asume sus {{count}} tareas abiertas?',
     nobody: 'Dejar sin asignar',
-    confirm: 'Quitar miembro',
+    confirm: 'Sí, quitar',
     done: 'Has quitado a {{name}}',
   },
   invite: {

@@ -13,6 +13,7 @@ import {
   IconButton,
   Screen,
   SkeletonList,
+  type IconName,
 } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useInboxItems, useUnreadNotificationIds } from '../../hooks/useInbox';
@@ -21,7 +22,17 @@ import { describeInboxItem } from '../../i18n/activityTexts';
 import type { ScreenProps } from '../../navigation/routes';
 import type { InboxItem } from '../../repositories/notificationRepository';
 import { useWorkspace } from '../../store/contexts';
+import { useIsWide } from '../../theme';
 import { markNotificationsRead } from '../../usecases/notifications';
+
+/** An icon on a phone, and a labelled button on the wide layout. */
+function HeaderAction(props: { icon: IconName; label: string; onPress: () => void }) {
+  return useIsWide() ? (
+    <Button {...props} variant="secondary" size="compact" />
+  ) : (
+    <IconButton {...props} />
+  );
+}
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const { t } = useTranslation();
@@ -88,14 +99,13 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
           }
         >
           {unreadIds.length > 0 && (
-            <IconButton
+            <HeaderAction
               icon="checkmark-done"
-              color="link"
               label={t('activity.markAllRead')}
               onPress={() => markRead.run(unreadIds)}
             />
           )}
-          <IconButton
+          <HeaderAction
             icon="pulse-outline"
             label={t('activity.title')}
             onPress={() => navigation.navigate('Activity')}

@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Member } from '../../api/types';
 import { InviteButton } from '../../components/members/InviteButton';
-import { MemberRow } from '../../components/members/MemberRow';
-import { MemberAccessSheet } from '../../components/members/MemberAccessSheet';
+import { MemberSections } from '../../components/members/MemberSections';
 import { PendingInvitations } from '../../components/members/PendingInvitations';
 import { useDescribeLogbooks } from '../../components/members/useDescribeLogbooks';
 import {
@@ -79,17 +77,11 @@ export function LogbookAccessScreen({ route }: ScreenProps<'LogbookAccess'>) {
   const readers = useMembers().listLogbookMembers(logbookId);
   const isOnline = useIsOnline();
   const describeLogbooks = useDescribeLogbooks();
-  const [editedMember, setEditedMember] = useState<Member | null>(null);
   const canManage = can('manage_members');
 
   if (logbook === null) {
     return <UnavailableScreen title={t('members.logbook.title')} reason="notFound" />;
   }
-  const collaborators = readers.filter(isCollaborator);
-  const sections = [
-    { name: 'collaborators', people: collaborators },
-    { name: 'team', people: readers.filter(member => !isCollaborator(member)) },
-  ] as const;
 
   return (
     <Screen
@@ -99,39 +91,22 @@ export function LogbookAccessScreen({ route }: ScreenProps<'LogbookAccess'>) {
       <ScrollContent>
         {canManage && !isOnline && <OfflineNotice message={t('members.offline')} />}
         {readers.length === 0 && <SkeletonList rowCount={2} />}
-        {canManage && collaborators.length === 0 && (
+        {canManage && !readers.some(isCollaborator) && (
           <Notice
             icon="book-outline"
             title={t('members.logbook.shareTitle')}
             message={t('members.logbook.shareMessage')}
           />
         )}
-        {sections
-          .filter(({ people }) => people.length > 0)
-          .map(({ name, people }) => (
-            <Section key={name} title={t(`members.sections.${name}`, { total: people.length })}>
-              <ListGroup>
-                {people.map(member => (
-                  <MemberRow
-                    key={member.id}
-                    member={member}
-                    subtitle={
-                      member.logbook_ids
-                        ? describeLogbooks(member.logbook_ids)
-                        : t('members.allLogbooks')
-                    }
-                    onEdit={setEditedMember}
-                  />
-                ))}
-              </ListGroup>
-            </Section>
-          ))}
+        <MemberSections
+          members={readers}
+          describeMember={member =>
+            member.logbook_ids ? describeLogbooks(member.logbook_ids) : t('members.allLogbooks')
+          }
+        />
         {canManage && <PendingInvitations logbookId={logbookId} />}
         {canManage && <OtherCollaborators logbookId={logbookId} />}
       </ScrollContent>
-      {editedMember && (
-        <MemberAccessSheet member={editedMember} onClose={() => setEditedMember(null)} />
-      )}
     </Screen>
   );
 }

@@ -4,8 +4,7 @@ import { RefreshControl } from 'react-native';
 
 import type { Member, Role } from '../../api/types';
 import { InviteButton } from '../../components/members/InviteButton';
-import { MemberRow } from '../../components/members/MemberRow';
-import { MemberAccessSheet } from '../../components/members/MemberAccessSheet';
+import { MemberSections } from '../../components/members/MemberSections';
 import { PendingInvitations } from '../../components/members/PendingInvitations';
 import { useDescribeLogbooks } from '../../components/members/useDescribeLogbooks';
 import {
@@ -23,7 +22,6 @@ import {
   UnavailableScreen,
   type IconName,
 } from '../../components/ui';
-import { isCollaborator } from '../../domain/members/grants';
 import { normalizeText } from '../../domain/text';
 import { useMemberSyncTimes } from '../../hooks/useMemberActions';
 import { useMembers } from '../../hooks/useMembers';
@@ -75,7 +73,6 @@ export function MembersScreen() {
   const isOnline = useIsOnline();
   const pullToSync = usePullToSync();
   const [query, setQuery] = useState('');
-  const [editedMember, setEditedMember] = useState<Member | null>(null);
 
   if (!can('manage_members')) {
     return <UnavailableScreen title={t('members.title')} reason="notAllowed" />;
@@ -86,10 +83,6 @@ export function MembersScreen() {
       normalizeText(`${member.display_name} ${member.email}`).includes(normalizeText(query)),
     )
     .sort((first, second) => getRoleIndex(first) - getRoleIndex(second));
-  const sections = [
-    { name: 'team', people: matches.filter(member => !isCollaborator(member)) },
-    { name: 'collaborators', people: matches.filter(isCollaborator) },
-  ] as const;
 
   function describeLastSync(member: Member): string {
     const syncedAt = syncTimes.get(member.id);
@@ -132,22 +125,7 @@ export function MembersScreen() {
             {t('common.noMatches')}
           </Text>
         )}
-        {sections
-          .filter(({ people }) => people.length > 0)
-          .map(({ name, people }) => (
-            <Section key={name} title={t(`members.sections.${name}`, { total: people.length })}>
-              <ListGroup>
-                {people.map(member => (
-                  <MemberRow
-                    key={member.id}
-                    member={member}
-                    subtitle={describeMember(member)}
-                    onEdit={setEditedMember}
-                  />
-                ))}
-              </ListGroup>
-            </Section>
-          ))}
+        <MemberSections members={matches} describeMember={describeMember} />
         {isSolo && workspace.usage.member_count === 0 && (
           <Notice
             icon="people-outline"
@@ -158,9 +136,6 @@ export function MembersScreen() {
         <PendingInvitations />
         <RoleGuide />
       </ScrollContent>
-      {editedMember && (
-        <MemberAccessSheet member={editedMember} onClose={() => setEditedMember(null)} />
-      )}
     </Screen>
   );
 }
