@@ -14,4 +14,4 @@ const platform = createNativePlatform(readConfig());
 const session = new SessionService(platform);
 
 registerRootComponent(() => createElement(App, { platform, session }));
-registerBackgroundSync(session, platform.crashReporter);
+registerBackgroundSync(session, platform);

@@ -15,4 +15,4 @@ const platform = createNativePlatform(createDevelopmentConfig(metroHost));
 const { Root, session } = createDevelopmentApp(platform);
 
 registerRootComponent(Root);
-registerBackgroundSync(session, platform.crashReporter);
+registerBackgroundSync(session, platform);

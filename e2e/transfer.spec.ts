@@ -68,7 +68,7 @@ test('the full export downloads as a ZIP file', async ({ owner, openDevice }) =>
   await page.goto('/export');
 
   await clickButton(page, 'Create export');
-  await expect(getVisibleText(page, /^1 entry · 0 files/)).toBeVisible({ timeout: 60_000 });
+  await expect(getVisibleText(page, /^1 entry, 0 files/)).toBeVisible({ timeout: 60_000 });
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     clickButton(page, 'Download'),

@@ -78,6 +78,12 @@ export interface PhotoAdapter {
   ): Promise<PreparedImage>;
 }
 
+export interface FileContent {
+  name: string;
+  mime: string;
+  bytes: Uint8Array;
+}
+
 export interface Download {
   url: string;
   headers: Record<string, string>;
@@ -92,7 +98,9 @@ export interface DocumentAdapter {
   /** Like `shareFile`, for a file that may not fit in memory. */
   shareDownload(download: Download): Promise<void>;
   /** Offers the file to other apps under `name`. A browser downloads it. */
-  shareFile(file: { name: string; mime: string; bytes: Uint8Array }): Promise<void>;
+  shareFile(file: FileContent): Promise<void>;
+  /** Shows the file in the system's viewer, or shares it where there is none. */
+  openFile(file: FileContent): Promise<void>;
   /** Returns `copied` where the text went to the clipboard, for want of a share sheet. */
   shareText(text: string): Promise<'shared' | 'copied'>;
 }

@@ -92,6 +92,7 @@ export function createFakePlatform() {
       pickFiles: jest.fn(async () => [device.createPickedFile('plan.pdf', 'application/pdf')]),
       readFile: async file => temporaryFiles.get(file.uri),
       shareDownload: jest.fn(async () => undefined),
+      openFile: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),
       shareText: jest.fn(async () => 'shared'),
     },

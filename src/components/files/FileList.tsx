@@ -28,7 +28,7 @@ function FileRow({ file, onRemove }: FileRowProps) {
   const name = file.file_name;
   const extension = /\.(\w{1,5})$/.exec(name)?.[1] ?? '';
   const icon = FILE_ICONS.find(({ extensions }) => extensions.test(extension));
-  const transfer = useAction(async (method: 'shareFile') =>
+  const transfer = useAction(async (method: 'openFile' | 'shareFile') =>
     platform.documents[method]({
       name,
       mime: file.mime,
@@ -50,7 +50,7 @@ function FileRow({ file, onRemove }: FileRowProps) {
               <ActivityIndicator aria-label={t('files.opening')} color={colors.muted} />
             )
           }
-          onPress={() => transfer.run('shareFile')}
+          onPress={() => transfer.run('openFile')}
         />
       </Stack>
       {onRemove ? (

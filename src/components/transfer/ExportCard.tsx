@@ -50,15 +50,13 @@ export function ExportCard({ item, downloadPercent }: ExportCardProps) {
           icon="checkmark-circle-outline"
           tone="success"
           title={downloadPercent === undefined ? t('exports.done') : t('exports.downloading')}
-          caption={[
-            t('common.entryCount', { count: item.entry_count }),
-            t('exports.fileCount', { count: item.media_count }),
-            formatBytes(item.file_bytes),
-          ].join(' · ')}
+          caption={`${caption} · ${formatBytes(item.file_bytes)}`}
           percent={downloadPercent}
         >
           <Text variant="secondary" color="secondary">
-            {t('exports.availability', { created: caption, expiry: formatDate(item.expires_at) })}
+            {t('common.entryCount', { count: item.entry_count })},{' '}
+            {t('exports.fileCount', { count: item.media_count })}.{' '}
+            {t('exports.availability', { expiry: formatDate(item.expires_at) })}
           </Text>
           {item.missing_media_count > 0 && (
             <Notice

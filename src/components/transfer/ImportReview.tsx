@@ -19,13 +19,16 @@ import {
   SkeletonList,
   StatTile,
 } from '../ui';
-import { ColumnMapping, SheetChoice } from './ColumnMapping';
+import { ColumnMapping, getColumnName, SheetChoice } from './ColumnMapping';
 import { ImportErrors } from './ImportErrors';
 import { ImportQuestions } from './ImportQuestions';
 import { PreviewRows } from './PreviewRows';
 
 function PreviewSummary({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
+  const skippedNames = preview.columns.flatMap(({ field, example }, index) =>
+    field === null && example !== '' ? getColumnName(preview.columns, index) : [],
+  );
   const { new_count, duplicate_count, error_count } = preview;
   if (!preview.columns.some(column => column.field === 'date')) {
     return <Notice tone="warning" message={t('imports.needsDate')} />;
@@ -48,6 +51,12 @@ function PreviewSummary({ preview }: { preview: ImportPreview }) {
           label={t('imports.counts.errors')}
         />
       </Row>
+      {new_count > 0 && skippedNames.length > 0 && (
+        <Notice
+          tone="neutral"
+          message={t('imports.skippedColumns', { names: skippedNames.join(', ') })}
+        />
+      )}
       {new_count === 0 && error_count === 0 && (
         <Notice message={duplicate_count > 0 ? t('imports.nothingNew') : t('imports.noRows')} />
       )}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ImportPreview } from '../../api/types';
 import { getLocalTimestamp } from '../../domain/entries/occurrence';
 import { formatMovement, getEntryTitle } from '../../i18n/entryTexts';
-import { formatLongDate, formatMoney } from '../../i18n/format';
+import { formatDate, formatMoney } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { TagList } from '../tags/TagList';
 import { ListGroup, Pill, Row, Section, Stack, Text } from '../ui';
@@ -18,7 +18,7 @@ function PreviewRow({ content }: Pick<ImportPreview['rows'][number], 'content'>)
     <Row gap="md" style={styles.row}>
       <Stack gap="xxs" fill>
         <Text variant="caption" color="muted" numberOfLines={1}>
-          {[formatLongDate(getLocalTimestamp(occurred)), supplier].filter(Boolean).join(' · ')}
+          {[formatDate(getLocalTimestamp(occurred)), supplier].filter(Boolean).join(' · ')}
         </Text>
         <Text variant="bodyStrong" numberOfLines={2}>
           {getEntryTitle(content)}

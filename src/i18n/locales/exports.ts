@@ -22,7 +22,7 @@ export const en = {
   downloading: 'Downloading',
   fileCount_one: '{{count, number}} file',
   fileCount_other: '{{count, number}} files',
-  availability: '{{created}}. Only you can download it, until {{expiry}}.',
+  availability: 'Only you can download it, until {{expiry}}.',
   missing_one:
     '{{count, number}} file is missing because its device hadn’t uploaded it yet. Export again once everyone has synced.',
   missing_other:
@@ -53,7 +53,7 @@ export const es: typeof en = {
   downloading: 'Descargando',
   fileCount_one: '{{count, number}} archivo',
   fileCount_other: '{{count, number}} archivos',
-  availability: '{{created}}. Solo tú puedes descargarla, hasta el {{expiry}}.',
+  availability: 'Solo tú puedes descargarla, hasta el {{expiry}}.',
   missing_one:
     'Falta {{count, number}} archivo porque su dispositivo aún no lo había subido. Vuelve a exportar cuando todos hayan sincronizado.',
   missing_other:

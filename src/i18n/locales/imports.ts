@@ -3,7 +3,7 @@ export const en = {
   introduction: {
     title: 'Bring your spreadsheets',
     message:
-      'Each row of an Excel or CSV file becomes an entry. It only needs a date and something to say.',
+      'Each row of an Excel or CSV file becomes an entry. All it needs is a date and a few words.',
     columns: 'Check before importing',
     columnsHint: 'Columns are matched for you, and you can change them',
     duplicates: 'No duplicates',
@@ -21,6 +21,7 @@ export const en = {
   sheet: 'Sheet',
   needsDate: 'Which column has the dates? Choose it under Columns.',
   needsAnswer: 'This file can be read in two ways. Choose the right one to continue.',
+  skippedColumns: 'Not imported: {{names}}. You can change this under Columns.',
   nothingNew: 'Every row is already in this logbook.',
   noRows: 'There are no rows under the headings.',
   counts: {
@@ -151,6 +152,7 @@ export const es: typeof en = {
   sheet: 'Hoja',
   needsDate: '¿En qué columna están las fechas? Elígela en Columnas.',
   needsAnswer: 'Este archivo se puede leer de dos formas. Elige la correcta para continuar.',
+  skippedColumns: 'No se importa: {{names}}. Puedes cambiarlo en Columnas.',
   nothingNew: 'Todas las filas están ya en esta bitácora.',
   noRows: 'No hay filas debajo de los encabezados.',
   counts: {

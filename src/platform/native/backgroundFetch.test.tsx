@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import { buildPullPage, createPhone } from '../../../test/support/phone';
-import { buildEntry, buildEntryContent, LOGBOOK_ID } from '../../../test/support/records';
+import {
+  buildEntry,
+  buildEntryContent,
+  LOGBOOK_ID,
+  TEAMMATE_ID,
+} from '../../../test/support/records';
 import { listRecords } from '../../repositories/recordRepository';
 import { commitChanges } from '../../sync/commitChanges';
 import { registerBackgroundSync } from './backgroundFetch';
@@ -18,7 +23,7 @@ jest.mock('react-native-background-fetch', () => ({
 async function startProcess(options) {
   jest.clearAllMocks();
   const phone = await createPhone({ isOnline: true, ...options });
-  registerBackgroundSync(phone.session, phone.platform.crashReporter);
+  registerBackgroundSync(phone.session, phone.platform);
   const [config, runFetchTask, handleTimeout] = BackgroundFetch.configure.mock.lastCall;
   const [runHeadlessTask] = BackgroundFetch.registerHeadlessTask.mock.lastCall;
   return { ...phone, config, runFetchTask, handleTimeout, runHeadlessTask };
@@ -58,6 +63,38 @@ it('opens the cached session and pulls in a headless start', async () => {
   await phone.runHeadlessTask({ taskId: 'task', timeout: false });
 
   expect(await listEntries(phone)).toMatchObject([{ id: entry.id }]);
+});
+
+it('announces a pulled inbox item in the user’s language', async () => {
+  const phone = await startProcess({ settings: { language: 'es' } });
+  const notification = {
+    id: randomUUID(),
+    changed_at: 2,
+    kind: 'task_assigned',
+    actor_id: TEAMMATE_ID,
+    task_id: randomUUID(),
+    subject: 'Revisar la bomba',
+    is_read: false,
+    created_at: new Date().toISOString(),
+  };
+  phone.server.routes['GET /sync/pull'] = buildPullPage(phone.workspace, {
+    notification: [notification],
+  });
+
+  await phone.runHeadlessTask({ taskId: 'task', timeout: false });
+
+  expect(phone.platform.notifications.showNotification).toHaveBeenCalledWith(
+    expect.objectContaining({
+      title: expect.stringMatching(/^Luis.*tarea/),
+      body: 'Revisar la bomba',
+    }),
+  );
+});
+
+it('cancels the reminders when no task remains assigned', async () => {
+  const phone = await startProcess();
+  await phone.runFetchTask('task');
+  expect(phone.platform.notifications.replaceReminders).toHaveBeenCalledWith([]);
 });
 
 it('finishes without a request when nobody is signed in', async () => {

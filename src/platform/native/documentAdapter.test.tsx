@@ -1,4 +1,5 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { viewDocument } from '@react-native-documents/viewer';
 import { File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
 
@@ -6,6 +7,7 @@ import { MAX_FILE_BYTES } from '../../domain/limits';
 import { documentAdapter } from './documentAdapter';
 
 jest.mock('expo-file-system', () => require('../../../test/support/expoFileSystem'));
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
   ...jest.requireActual('../../../node_modules/@react-native-documents/picker/src/errors'),
@@ -49,6 +51,23 @@ describe('picking', () => {
   it('returns no file when cancelled', async () => {
     pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
     expect(await pickFiles()).toEqual([]);
+  });
+});
+
+describe('opening', () => {
+  const content = { name: 'plan.pdf', mime: 'application/pdf', bytes: Uint8Array.of(1) };
+
+  it('shows a copy in the system’s viewer', async () => {
+    await documentAdapter.openFile(content);
+    const { uri } = new File(Paths.cache, 'shared', 'plan.pdf');
+    expect(viewDocument).toHaveBeenCalledWith({ uri, mimeType: 'application/pdf' });
+    expect(Share.open).not.toHaveBeenCalled();
+  });
+
+  it('offers the share sheet when no app opens the type', async () => {
+    viewDocument.mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+    await documentAdapter.openFile(content);
+    expect(Share.open).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -5,12 +5,13 @@ import {
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import { viewDocument } from '@react-native-documents/viewer';
 import { Directory, File, Paths } from 'expo-file-system';
 import Share, { type ShareOptions } from 'react-native-share';
 
 import { AppError } from '../../domain/errors';
 import { MAX_FILE_BYTES } from '../../domain/limits';
-import type { DocumentAdapter, PickedFile } from '../types';
+import type { DocumentAdapter, FileContent, PickedFile } from '../types';
 import { deleteIfPresent } from './fileStore';
 import { waitForSheetDismissal } from './presentation';
 import { getErrorMessage, isDiskFull, toWriteError } from './storageErrors';
@@ -64,6 +65,16 @@ function createSharedFile(name: string): File {
   return new File(directory, toSafeFileName(name));
 }
 
+function writeSharedFile({ name, bytes }: FileContent): File {
+  try {
+    const file = createSharedFile(name);
+    file.write(bytes);
+    return file;
+  } catch (error) {
+    throw toWriteError(error);
+  }
+}
+
 async function openShareSheet(options: ShareOptions): Promise<void> {
   await waitForSheetDismissal();
   await Share.open({ ...options, failOnCancel: false });
@@ -91,14 +102,20 @@ export const documentAdapter: DocumentAdapter = {
     await openShareSheet({ url: file.uri, type: mime });
   },
 
-  async shareFile({ name, mime, bytes }) {
-    const file = createSharedFile(name);
+  async shareFile(content) {
+    await openShareSheet({ url: writeSharedFile(content).uri, type: content.mime });
+  },
+
+  async openFile(content) {
+    const { uri } = writeSharedFile(content);
     try {
-      file.write(bytes);
+      await viewDocument({ uri, mimeType: content.mime });
     } catch (error) {
-      throw toWriteError(error);
+      if (!isErrorWithCode(error) || error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) {
+        throw error;
+      }
+      await openShareSheet({ url: uri, type: content.mime });
     }
-    await openShareSheet({ url: file.uri, type: mime });
   },
 
   async shareText(text) {

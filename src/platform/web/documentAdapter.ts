@@ -1,7 +1,7 @@
 import axios from 'axios';
 
 import { AppError } from '../../domain/errors';
-import type { DocumentAdapter, PickedFile } from '../types';
+import type { DocumentAdapter, FileContent, PickedFile } from '../types';
 import { INERT_MIME } from './fileStore';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
@@ -42,6 +42,10 @@ function saveBlob(name: string, content: BlobPart): void {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
 }
 
+async function saveFile({ name, bytes }: FileContent): Promise<void> {
+  saveBlob(name, bytes as Uint8Array<ArrayBuffer>);
+}
+
 export const documentAdapter: DocumentAdapter = {
   pickFiles: ({ allowsMultiple }) => chooseFiles({ multiple: allowsMultiple }),
   readFile: async file => new Uint8Array(await (await fetch(file.uri)).arrayBuffer()),
@@ -58,7 +62,8 @@ export const documentAdapter: DocumentAdapter = {
       });
     saveBlob(name, response.data);
   },
-  shareFile: async ({ name, bytes }) => saveBlob(name, bytes as Uint8Array<ArrayBuffer>),
+  shareFile: saveFile,
+  openFile: saveFile,
   async shareText(text) {
     await navigator.clipboard.writeText(text);
     return 'copied';

@@ -37,6 +37,7 @@ TIME_PATTERN = re.compile(
 # Excel's numbers of the days from 1927 to 2118. A smaller number is more likely a year or a count.
 SERIAL_PATTERN = re.compile(r"[1-7]\d{4}(?:[.,]\d+)?")
 COMPACT_DATE_PATTERN = re.compile(r"^((?:19|20)\d\d)(\d\d)(\d\d)(?:t(\d\d)(\d\d)(\d\d))?(?!\d)")
+CLOCK_PATTERN = re.compile(r" \d\d?:\d\d(:\d\d)?$")
 MAX_DATE_LENGTH = 80
 YEAR_RANGE = range(1901, 2999)
 
@@ -123,7 +124,8 @@ def list_date_readings(cell: Cell) -> dict[str, str]:
 def infer_date_order(cells: Iterable[Cell]) -> DateOrder | None:
     """Return the order that dates such as 25/01/2027 prove, unless others prove the opposite."""
     orders: set[DateOrder] = set()
-    for cell in set(cells):
+    # Without their times, most cells repeat.
+    for cell in {CLOCK_PATTERN.sub("", cell) for cell in cells if isinstance(cell, str)}:
         day_first, month_first, _ = read_date_cell(cell)
         if (day_first is None) != (month_first is None):
             orders.add("day_first" if day_first else "month_first")

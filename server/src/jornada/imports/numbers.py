@@ -22,6 +22,7 @@ DIGIT_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
     ",": re.compile(r"([0-9]*|[1-9][0-9]{0,2}([.' ])(?:[0-9]{3}\2)*[0-9]{3})(?:,([0-9]*))?"),
 }
 TYPOGRAPHIC_CHARACTERS = str.maketrans({"\u2212": "-", "\u2013": "-", "\u2019": "'"})
+DIGITS_TO_ONES = str.maketrans("23456789", "11111111")
 MAX_NUMBER_LENGTH = 60
 CURRENCY_CODES = frozenset(list_currencies())
 # Written with a dollar sign at home, and with their code in English.
@@ -70,10 +71,21 @@ def list_number_readings(cell: Cell) -> dict[str, str]:
     return {key: f"{value.normalize():f}" for key, value in number.readings.items()} if number else {}
 
 
+def list_shapes(cells: Iterable[Cell]) -> list[Number]:
+    """Return one number for each spelling. Only its sign and its separators are those of a cell.
+
+    A column has few spellings, so this is much faster than reading every cell.
+    """
+    shapes = {
+        cell.translate(DIGITS_TO_ONES) if isinstance(cell, str) else float((cell > 0) - (cell < 0))
+        for cell in cells
+    }
+    return list(filter(None, map(read_number, shapes)))
+
+
 def infer_decimal_separator(cells: Iterable[Cell]) -> DecimalSeparator | None:
     """Return the separator that numbers such as 12,50 prove, unless others prove the opposite."""
-    numbers = (read_number(cell) for cell in set(cells))
-    separators = {next(iter(number.readings)) for number in numbers if number and len(number.readings) == 1}
+    separators = {next(iter(shape.readings)) for shape in list_shapes(cells) if len(shape.readings) == 1}
     return separators.pop() if len(separators) == 1 else None
 
 

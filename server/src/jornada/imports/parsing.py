@@ -16,7 +16,7 @@ from jornada.imports.columns import (
 )
 from jornada.imports.dates import infer_date_order, list_date_readings
 from jornada.imports.layout import Conventions, Destination, Layout
-from jornada.imports.numbers import infer_decimal_separator, list_number_readings, read_number
+from jornada.imports.numbers import infer_decimal_separator, list_number_readings, list_shapes
 from jornada.imports.rows import MONEY_FIELDS, InvalidRowError, RowReader
 from jornada.imports.schemas import (
     Ambiguity,
@@ -115,15 +115,16 @@ def list_cells(table: Table, fields: Fields, *names: ImportField) -> list[tuple[
 
 
 def collect_signs(table: Table, fields: Fields, name: ImportField) -> set[int]:
-    numbers = (read_number(cell) for cell in {cell for _, cell in list_cells(table, fields, name)})
-    return {int(number.get_value(None).compare(0)) for number in numbers if number}
+    shapes = list_shapes(cell for _, cell in list_cells(table, fields, name))
+    return {int(shape.get_value(None).compare(0)) for shape in shapes}
 
 
 def find_ambiguity(
     cells: list[tuple[int, Cell]], list_readings: Callable[[Cell], dict[str, str]]
 ) -> Ambiguity | None:
     for row_number, cell in cells:
-        readings = list_readings(cell)
+        # An Excel number has one reading.
+        readings = list_readings(cell) if isinstance(cell, str) else {}
         if len(set(readings.values())) > 1:
             return Ambiguity(row_number=row_number, value=quote_cell(cell), readings=readings)
     return None
