@@ -26,6 +26,15 @@ def test_thumbnail_of_a_rotated_photo_is_upright(owner, upload_photo):
     assert open_thumbnail(owner, media_id).size == (360, 480)
 
 
+@pytest.mark.parametrize(
+    ("size", "expected_size"), [((2000, 3), (480, 1)), ((1, 2000), (1, 480)), ((1, 1), (1, 1))]
+)
+def test_thumbnail_of_a_thin_or_tiny_image_has_pixels(owner, upload_photo, size, expected_size):
+    media_id, _ = upload_photo(create_image(size))
+
+    assert open_thumbnail(owner, media_id).size == expected_size
+
+
 def test_thumbnail_keeps_transparency(owner, upload_photo):
     media_id, _ = upload_photo(create_image(color=(0, 0, 0, 0), image_format="PNG", mode="RGBA"), "image/png")
 

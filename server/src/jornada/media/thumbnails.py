@@ -50,12 +50,13 @@ def create_thumbnail(source: IO[bytes], mime: str) -> BytesIO:
 
 
 def reduce_image(image: Image.Image) -> Image.Image:
-    size = (THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS)
+    scale = min(1, THUMBNAIL_EDGE_PIXELS / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
     # Makes the JPEG decoder scale down as it reads, which bounds its memory.
     image.draft("RGB", size)
     mode = "RGBA" if image.has_transparency_data else "RGB"
     with LARGE_IMAGE_LOCK if image.width * image.height > LARGE_IMAGE_PIXEL_COUNT else nullcontext():
         if image.mode != mode:
             image = image.convert(mode)
-        image.thumbnail(size)
+        image = image.resize(size, reducing_gap=2)
     return ImageOps.exif_transpose(image)
