@@ -5,8 +5,9 @@ import { defineScenes } from '../support/scenes';
 
 test.use({ launchOptions: FAKE_MICROPHONE_OPTIONS });
 
-defineScenes('audio', async ({ t, openDevice, capture }) => {
+defineScenes('audio', async ({ t, language, openDevice, capture }) => {
   const owner = await ApiUser.createOwner();
+  await owner.request('PATCH', '/me', { language });
   const logbook = await owner.createLogbook();
   const page = await openDevice(owner, { permissions: [] });
   await page.context().grantPermissions([]);

@@ -65,6 +65,7 @@ export function defineScenes(area: string, walkThrough) {
       };
       await walkThrough({
         t,
+        language,
         isWide: layout === 'wide',
         openDevice: (user, overrides = {}) => openDevice(user, { ...options, ...overrides }),
         openDemo: async (email?: string) => openDevice(await ApiUser.signInToDemo(email), options),

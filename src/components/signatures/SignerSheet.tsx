@@ -4,25 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { Entry, Signature } from '../../api/types';
 import { hasPermission } from '../../domain/permissions';
 import { findOpenRequest } from '../../domain/signatures/status';
-import { normalizeText } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';
 import { useMembers } from '../../hooks/useMembers';
 import { useWorkspace } from '../../store/contexts';
 import { showToast } from '../../store/feedbackStore';
 import { requestSignatures } from '../../usecases/signatures';
-import {
-  Avatar,
-  Button,
-  ChoiceRow,
-  ErrorNotice,
-  ListGroup,
-  Notice,
-  Sheet,
-  Text,
-  TextField,
-} from '../ui';
-
-const SEARCH_THRESHOLD = 8;
+import { Avatar, Button, ErrorNotice, Notice, OptionSheet, Sheet, Stack } from '../ui';
 
 interface SignerSheetProps {
   entry: Entry;
@@ -34,14 +21,11 @@ interface SignerSheetProps {
 export function SignerSheet({ entry, signatures, onClose }: SignerSheetProps) {
   const { t } = useTranslation();
   const context = useWorkspace();
-  const [query, setQuery] = useState('');
   const [signerIds, setSignerIds] = useState<string[]>([]);
   const candidates = useMembers()
     .listLogbookMembers(entry.logbook_id)
-    .filter(member => member.id !== context.userId && hasPermission(member.role, 'sign'));
-  const matches = candidates.filter(member =>
-    normalizeText(member.display_name).includes(normalizeText(query)),
-  );
+    .filter(member => member.id !== context.userId && hasPermission(member.role, 'sign'))
+    .filter(member => !findOpenRequest(signatures, member.id));
   const request = useAction(
     async () => {
       await requestSignatures(context, entry, signerIds);
@@ -65,58 +49,30 @@ export function SignerSheet({ entry, signatures, onClose }: SignerSheetProps) {
     );
   }
   return (
-    <Sheet
+    <OptionSheet
+      allowsMultiple
       title={t('signatures.request.action')}
       subtitle={t('signatures.request.explanation')}
+      options={candidates.map(member => ({
+        value: member.id,
+        label: member.display_name,
+        description: t(`common.roles.${member.role}`),
+        leading: <Avatar person={member} size={32} />,
+      }))}
+      selectedValues={signerIds}
+      onSelect={toggleSigner}
       onClose={onClose}
       footer={
-        <Button
-          fill
-          label={t('signatures.request.send')}
-          disabled={signerIds.length === 0}
-          isBusy={request.isBusy}
-          onPress={request.run}
-        />
+        <Stack fill>
+          <ErrorNotice error={request.error} />
+          <Button
+            label={t('signatures.request.send')}
+            disabled={signerIds.length === 0}
+            isBusy={request.isBusy}
+            onPress={request.run}
+          />
+        </Stack>
       }
-    >
-      {candidates.length > SEARCH_THRESHOLD && (
-        <TextField
-          hidesLabel
-          icon="search-outline"
-          label={t('common.search')}
-          placeholder={t('common.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      )}
-      {matches.length === 0 ? (
-        <Text color="muted" align="center">
-          {t('common.noMatches')}
-        </Text>
-      ) : (
-        <ListGroup>
-          {matches.map(member => {
-            const isRequested = findOpenRequest(signatures, member.id) !== undefined;
-            return (
-              <ChoiceRow
-                key={member.id}
-                control="checkbox"
-                title={member.display_name}
-                subtitle={
-                  isRequested
-                    ? t('signatures.request.alreadyAsked')
-                    : t(`common.roles.${member.role}`)
-                }
-                leading={<Avatar person={member} size={32} />}
-                isChecked={isRequested || signerIds.includes(member.id)}
-                disabled={isRequested}
-                onPress={() => toggleSigner(member.id)}
-              />
-            );
-          })}
-        </ListGroup>
-      )}
-      <ErrorNotice error={request.error} />
-    </Sheet>
+    />
   );
 }

@@ -29,6 +29,8 @@ interface OptionSheetProps<Value> {
   /** Called with the pressed option. A single choice then closes the sheet. */
   onSelect: (value: Value) => void;
   allowsMultiple?: boolean;
+  /** Replaces the Done button of a multiple choice. */
+  footer?: ReactNode;
   onClose: () => void;
 }
 
@@ -38,6 +40,7 @@ export function OptionSheet<Value extends string | null>({
   selectedValues,
   onSelect,
   allowsMultiple,
+  footer,
   ...sheet
 }: OptionSheetProps<Value>) {
   const { t } = useTranslation();
@@ -55,7 +58,10 @@ export function OptionSheet<Value extends string | null>({
   return (
     <Sheet
       {...sheet}
-      footer={allowsMultiple && <Button fill label={t('common.done')} onPress={sheet.onClose} />}
+      footer={
+        footer ??
+        (allowsMultiple && <Button fill label={t('common.done')} onPress={sheet.onClose} />)
+      }
     >
       {options.length > SEARCH_THRESHOLD && (
         <TextField

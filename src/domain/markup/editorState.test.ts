@@ -88,6 +88,13 @@ it('places text where the user tapped', () => {
   expect(marks).toEqual([buildMark('text', [[400, 600]], 'Leak')]);
 });
 
+it('starts a label on another mark instead of selecting that mark', () => {
+  expect(runEditor([CIRCLE], chooseTool('text'), selectCircle).newTextPoint).toEqual({
+    x: 100,
+    y: 300,
+  });
+});
+
 it('undoes a deletion', () => {
   const { marks } = runEditor(
     [CIRCLE],

@@ -109,8 +109,10 @@ function startTouch(
   { point, photo, tolerance }: Extract<EditorAction, { type: 'startTouch' }>,
 ): EditorState {
   const { marks, selectedIndex, tool } = state;
+  // The text tool selects only text, so that a label can go at the tail of an arrow.
+  const isSelectable = (mark: Mark) => tool !== 'text' || mark.shape === 'text';
   const topIndex = marks
-    .map(mark => isMarkTouched(mark, point, photo, tolerance))
+    .map(mark => isSelectable(mark) && isMarkTouched(mark, point, photo, tolerance))
     .lastIndexOf(true);
   const selection = selectedIndex === null ? undefined : marks[selectedIndex];
 
@@ -126,7 +128,7 @@ function startTouch(
         return { kind: 'mark', markIndex: selectedIndex };
       }
     }
-    // The text tool draws nothing by dragging, so it moves a mark without selecting it first.
+    // The text tool draws nothing by dragging, so it moves a label without selecting it first.
     return tool === 'text' && topIndex >= 0
       ? { kind: 'mark', markIndex: topIndex }
       : { kind: 'new' };

@@ -22,8 +22,7 @@ export const en = {
     action: 'Request signature',
     explanation: 'They’ll find it under To sign.',
     noSigners:
-      'Nobody else can sign in this logbook. Someone without an account can sign on your device: choose Sign, then A guest signs.',
-    alreadyAsked: 'Already asked',
+      'There is nobody else to ask in this logbook. Someone without an account can sign on your device: choose Sign, then A guest signs.',
     send: 'Send request',
     sent_one: 'Signature requested',
     sent_other: '{{count}} signatures requested',
@@ -107,8 +106,7 @@ export const es: typeof en = {
     action: 'Pedir firma',
     explanation: 'Lo encontrarán en Por firmar.',
     noSigners:
-      'Nadie más puede firmar en esta bitácora. Alguien sin cuenta puede hacerlo en tu dispositivo: elige Firmar y luego Firma otra persona.',
-    alreadyAsked: 'Ya se le ha pedido',
+      'No queda nadie a quien pedírselo en esta bitácora. Alguien sin cuenta puede firmar en tu dispositivo: elige Firmar y luego Firma otra persona.',
     send: 'Enviar solicitud',
     sent_one: 'Firma solicitada',
     sent_other: '{{count}} firmas solicitadas',
