@@ -18,6 +18,8 @@ class SearchDocument(WorkspaceRow):
         Index(None, "workspace_id", "local_timestamp", "id"),
         Index(None, "workspace_id", "logbook_id", "local_timestamp"),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        Index(None, "supplier_key", postgresql_using="gin", postgresql_ops={"supplier_key": "gin_trgm_ops"}),
+        Index(None, "tag_ids", postgresql_using="gin"),
         Index(None, "comment_ids", postgresql_using="gin", postgresql_where=text("comment_ids IS NOT NULL")),
     )
 

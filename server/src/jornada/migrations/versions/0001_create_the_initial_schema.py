@@ -526,6 +526,21 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
+        op.f("ix_search_documents_supplier_key"),
+        "search_documents",
+        ["supplier_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"supplier_key": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_search_documents_tag_ids"),
+        "search_documents",
+        ["tag_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
         op.f("ix_search_documents_workspace_id_local_timestamp_id"),
         "search_documents",
         ["workspace_id", "local_timestamp", "id"],
