@@ -107,3 +107,33 @@ test('the address of a deleted account starts again with nothing', async ({
   await expectSignInScreen(page);
   expect(await (await signInAgain(owner)).request('GET', '/workspaces')).toEqual([]);
 });
+
+test('clearing the storage removes a photo that is already on the server', async ({
+  owner,
+  openDevice,
+}) => {
+  const logbook = await owner.createLogbook();
+  const page = await openDevice(owner);
+  await page.goto(`/logbooks/${logbook.id}/editor`);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, 'Gallery'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'slab.png',
+    mimeType: 'image/png',
+    buffer: await page.screenshot(),
+  });
+  await expect(page.getByRole('button', { name: 'Photo 1' })).toBeVisible();
+  await clickButton(page, 'Save entry');
+  await expect.poll(() => owner.pullRecords('media')).toMatchObject([{ is_uploaded: true }]);
+  await page.goto('/settings/storage');
+
+  await clickButton(page, /^Clear \d/);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Clear \d/ })
+    .click();
+
+  await expect(page.getByRole('button', { name: 'Nothing to clear' })).toBeDisabled();
+});

@@ -133,3 +133,27 @@ test('a cell of the week grid starts a task for that person and day', async ({
     .poll(() => member.pullRecords('task'))
     .toMatchObject([{ schedule: { due_date: getDate(0) } }]);
 });
+
+test('the slider and a photo make a progress entry', async ({ owner, openDevice }) => {
+  const task = await createTask(owner, await owner.createLogbook(), owner);
+  const page = await openDevice(owner);
+  await page.goto(`/tasks/${task.id}/progress`);
+
+  await page.getByRole('slider').click();
+  const photo = { name: 'road.png', mimeType: 'image/png', buffer: await page.screenshot() };
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, 'Gallery'),
+  ]);
+  await fileChooser.setFiles(photo);
+  await expect(page.getByRole('button', { name: 'Photo 1' })).toBeVisible();
+  await clickButton(page, 'Save progress');
+
+  await expect
+    .poll(() => owner.pullRecords('entry'))
+    .toMatchObject([
+      {
+        content: { progress: { task_id: task.id, percent: 50 }, attachments: [{ type: 'photo' }] },
+      },
+    ]);
+});
