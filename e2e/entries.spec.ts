@@ -1,14 +1,21 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { clickButton, expect, getVisibleText, test, WIDE_VIEWPORT } from './support/fixtures';
+import {
+  clickButton,
+  expect,
+  getVisibleText,
+  PHONE_VIEWPORT,
+  test,
+  WIDE_VIEWPORT,
+} from './support/fixtures';
 
 /** Upright, each fixture is 1800 by 2400 pixels: red at the top left, green at the top right, blue below. */
 const UPRIGHT_CORNERS = ['red', 'green', 'blue', 'blue'];
 
-async function openEditor(owner, openDevice) {
+async function openEditor(owner, openDevice, options = {}) {
   await owner.createLogbook();
-  const page = await openDevice(owner);
+  const page = await openDevice(owner, options);
   await clickButton(page, /^North Bridge site/);
   await clickButton(page, 'Add entry');
   return page;
@@ -132,3 +139,18 @@ test('the wide layout keeps the selected entry across a reload', async ({ owner,
 
   await expect(page.getByRole('heading', { name: 'Older entry' })).toBeVisible();
 });
+
+for (const viewport of [PHONE_VIEWPORT, WIDE_VIEWPORT]) {
+  test(`a photo's comment box takes the focus at a width of ${viewport.width}`, async ({
+    owner,
+    openDevice,
+  }) => {
+    const page = await openEditor(owner, openDevice, { viewport });
+    await chooseFiles(page, 'Gallery', getFixturePath('orientation-6.jpg'));
+    await clickButton(page, 'Photo 1');
+
+    await clickButton(page, 'Comment');
+
+    await expect(page.getByRole('textbox', { name: 'Photo comment' })).toBeFocused();
+  });
+}

@@ -25,6 +25,9 @@ defineScenes('entries', async ({ t, isWide, openDemo, capture }) => {
   await capture(page, 'detail');
   await clickButton(page, new RegExp(`^${t('entries.photos.numbered', { number: 1 })}`));
   await capture(page, 'viewer');
+  await clickButton(page, t('entries.photos.addComment'));
+  await capture(page, 'photo-comment');
+  await closeSheet();
   await closeSheet();
   if (!isWide) {
     await clickButton(page, t('common.back'));

@@ -59,16 +59,21 @@ interface EntryDetailPaneProps {
 export function EntryDetailPane({ entryId, onDeleted }: EntryDetailPaneProps) {
   const { t } = useTranslation();
   const { data: entry, error, refetch } = useRecord('entry', entryId);
-  const emptyKey = entryId ? 'common.notFound' : 'entries.detail.noSelection';
   return (
     <Screen background="surface">
       <ScrollContent key={entryId}>
         {error && <ErrorState error={error} onRetry={refetch} />}
-        {entry === null && (
+        {!entryId && (
           <EmptyState
-            icon={entryId ? 'help-outline' : undefined}
-            title={t(`${emptyKey}.title`)}
-            message={t(`${emptyKey}.message`)}
+            title={t('entries.detail.noSelection.title')}
+            message={t('entries.detail.noSelection.message')}
+          />
+        )}
+        {entryId && entry === null && (
+          <EmptyState
+            icon="help-outline"
+            title={t('common.notFound.title')}
+            message={t('common.notFound.message')}
           />
         )}
         {entry && (

@@ -9,6 +9,7 @@ import {
   removeAttachment,
   replaceAttachment,
 } from '../../domain/entries/attachments';
+import { MAX_COMMENT_LENGTH } from '../../domain/limits';
 import { useAction } from '../../hooks/useAction';
 import { useWorkspace } from '../../store/contexts';
 import { ColorSchemeContext, sizes } from '../../theme';
@@ -23,8 +24,8 @@ import {
   SegmentedControl,
   Stack,
   Text,
+  TextPromptSheet,
 } from '../ui';
-import { PhotoCommentSheet } from './PhotoCommentSheet';
 import { PhotoPager } from './PhotoPager';
 
 interface PhotoViewerProps {
@@ -164,9 +165,15 @@ export function PhotoViewer(props: PhotoViewerProps) {
           </Screen>
         </GestureHandlerRootView>
         {openTool === 'comment' && (
-          <PhotoCommentSheet
-            initialComment={photo.comment}
-            onDone={comment => {
+          <TextPromptSheet
+            multiline
+            title={t('entries.photos.commentTitle')}
+            label={t('entries.photos.comment')}
+            initialText={photo.comment}
+            maxLength={MAX_COMMENT_LENGTH}
+            submitLabel={t('common.done')}
+            onClose={() => setOpenTool(null)}
+            onSubmit={comment => {
               setOpenTool(null);
               onChange?.(replaceAttachment(attachments, { ...photo, comment }));
             }}

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,6 +14,8 @@ interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
+  /** The moment to focus a field. `autoFocus` would act while the sheet is still off the screen. */
+  onOpened?: () => void;
   /** Buttons after the content. Give them `fill`. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -23,11 +25,24 @@ interface SheetProps {
  * A bottom sheet on a phone and a dialog on the wide layout. It is open while it is mounted, and
  * its content scrolls. iOS presents one modal per parent, so render a second sheet inside the first.
  */
-export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps) {
+export function Sheet({ title, subtitle, onClose, onOpened, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+
+  const [isOpen, setIsOpen] = useState(false);
+  const reportOpened = useEffectEvent(() => onOpened?.());
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    // The sheet reports its position before it is painted there.
+    let frameId = requestAnimationFrame(() => {
+      frameId = requestAnimationFrame(() => reportOpened());
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [isOpen]);
 
   const content = (
     <Stack
@@ -60,6 +75,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
+      onShow={isWide && onOpened ? () => setIsOpen(true) : undefined}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <GestureHandlerRootView style={[styles.root, isWide && styles.centered]}>
@@ -77,6 +93,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
               enableContentPanningGesture={false}
               topInset={insets.top + spacing.xl}
               onClose={onClose}
+              onChange={onOpened && (index => setIsOpen(index === 0))}
               backgroundComponent={null}
               handleComponent={SheetHandle}
               style={styles.sheet}

@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from './Button';
 import { DiscardSheet } from './DiscardSheet';
@@ -46,6 +46,7 @@ export function TextPromptSheet({
 }: TextPromptSheetProps) {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const form = useFormik({
     initialValues: { text: initialText },
     validate: values => {
@@ -65,10 +66,11 @@ export function TextPromptSheet({
       title={title}
       subtitle={subtitle}
       onClose={form.dirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onOpened={() => inputRef.current?.focus()}
       footer={<Button fill label={submitLabel} isBusy={isBusy} onPress={form.submitForm} />}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         label={label}
         multiline={multiline}
         value={form.values.text}

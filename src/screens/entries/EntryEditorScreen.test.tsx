@@ -57,6 +57,7 @@ it('saves a comment on a photo', async () => {
   await pressButton('Comment');
   await typeInto('Photo comment', 'Grid C4');
   await pressButton('Done');
+  await waitFor(() => expect(screen.queryByLabelText('Photo comment')).toBeNull());
   fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
 
   expect(await saveEntry(app)).toMatchObject([{ attachments: [{ comment: 'Grid C4' }] }]);

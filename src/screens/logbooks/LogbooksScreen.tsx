@@ -135,11 +135,14 @@ export function LogbooksScreen() {
     if (logbooks.length > 0) {
       return <Overview logbooks={logbooks} statistics={statisticsQuery.data} />;
     }
-    const key = canCreate ? 'logbooks.empty' : 'logbooks.emptyReadOnly';
+    const emptyState = canCreate ? 'empty' : 'emptyReadOnly';
     return (
       <>
         <DraftList />
-        <EmptyState title={t(`${key}.title`)} message={t(`${key}.message`)}>
+        <EmptyState
+          title={t(`logbooks.${emptyState}.title`)}
+          message={t(`logbooks.${emptyState}.message`)}
+        >
           {canCreate && <Button icon="add" label={t('logbooks.new')} onPress={creation.run} />}
         </EmptyState>
       </>

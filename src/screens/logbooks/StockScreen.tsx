@@ -46,7 +46,7 @@ export function StockScreen({ route, navigation }: ScreenProps<'Stock'>) {
       normalizeText(stock.latestMovement.sku).includes(searchKey),
   );
   const negativeCount = balances.filter(stock => stock.balance.startsWith('-')).length;
-  const emptyKey = balances.length === 0 ? 'stock.empty' : 'stock.noMatches';
+  const emptyState = balances.length === 0 ? 'empty' : 'noMatches';
 
   const listHeader = (
     <Stack style={styles.listHeader}>
@@ -78,8 +78,8 @@ export function StockScreen({ route, navigation }: ScreenProps<'Stock'>) {
         ListEmptyComponent={
           <EmptyState
             icon="cube-outline"
-            title={t(`${emptyKey}.title`)}
-            message={t(`${emptyKey}.message`)}
+            title={t(`stock.${emptyState}.title`)}
+            message={t(`stock.${emptyState}.message`)}
           />
         }
         renderItem={({ item: stock, index }) => (
