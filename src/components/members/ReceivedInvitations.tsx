@@ -27,10 +27,13 @@ function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
       const workspace = await api.request('post', '/invitations/{invitation_id}/accept', { path });
       await sync.addWorkspace(workspace);
       const [logbookId, ...otherIds] = workspace.logbook_ids ?? [];
-      await selectWorkspace(
-        workspace.id,
-        logbookId && otherIds.length === 0 ? `/logbooks/${logbookId}` : undefined,
-      );
+      if (logbookId && otherIds.length === 0) {
+        // Until the logbook has been pulled, its screen would say that it does not exist.
+        await sync.syncNow();
+        await selectWorkspace(workspace.id, `/logbooks/${logbookId}`);
+      } else {
+        await selectWorkspace(workspace.id);
+      }
     } catch (error) {
       // The upgrade prompt would offer the invitee a plan that only the owner can buy.
       if (!hasErrorCode(error, 'member_limit_reached')) {

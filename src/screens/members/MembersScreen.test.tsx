@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { ErrorResponse, LOGBOOK_ID, renderApp } from '../../../test/support/renderApp';
+import {
+  buildWorkspace,
+  ErrorResponse,
+  LOGBOOK_ID,
+  renderApp,
+} from '../../../test/support/renderApp';
 
 const MEMBER_ROUTE = 'PUT /workspaces/{id}/members/{user_id}';
 const INVITE_ROUTE = 'POST /workspaces/{id}/invitations';
@@ -124,6 +129,22 @@ it('finds an invitation that arrived while the app was suspended', async () => {
   await app.setAppState('active');
 
   expect(await screen.findByText('Luis Vega invited you as a viewer.')).toBeOnTheScreen();
+});
+
+it('opens the one shared logbook after accepting', async () => {
+  await renderMembers({
+    path: '/workspaces',
+    routes: {
+      'GET /invitations': [
+        { id: '1', workspace_name: 'Vega Farms', inviter_name: 'Luis Vega', role: 'member' },
+      ],
+      'POST /invitations/{id}/accept': buildWorkspace({ logbook_ids: [LOGBOOK_ID] }),
+    },
+  });
+
+  await press('button', 'Accept');
+
+  expect((await screen.findAllByRole('button', { name: 'Add entry' }))[0]).toBeOnTheScreen();
 });
 
 it('explains a link whose invitation is not open for this account', async () => {
