@@ -1,6 +1,6 @@
 export const en = {
   label: 'Search entries',
-  placeholder: 'Notes, items, people, transcripts',
+  placeholder: 'Notes, items, people…',
   clearText: 'Clear search',
   offline: 'Offline: searching this device only.',
   serverFailed: 'The server didn’t answer, so these results are only from this device.',
@@ -45,7 +45,7 @@ export const en = {
 
 export const es: typeof en = {
   label: 'Buscar registros',
-  placeholder: 'Notas, artículos, personas, audios',
+  placeholder: 'Notas, artículos, personas…',
   clearText: 'Borrar la búsqueda',
   offline: 'Sin conexión: solo se busca en este dispositivo.',
   serverFailed: 'El servidor no respondió, así que estos resultados son solo de este dispositivo.',
