@@ -17,7 +17,7 @@ defineScenes('sync', async ({ t, openDevice, capture }) => {
     conflicted.id,
   );
   const page = await openDevice({ ...member, workspace: null });
-  await clickButton(page, new RegExp(owner.workspace.name));
+  await page.getByRole('button', { name: owner.workspace.name }).first().click();
   await expect(page.getByText(t('sync.badge.attention', { count: 1 })).first()).toBeVisible();
 
   async function saveEntry(logbookId, title, photoCount) {
@@ -37,7 +37,7 @@ defineScenes('sync', async ({ t, openDevice, capture }) => {
   await expect(page.getByText(t('sync.offlineStrip')).first()).toBeVisible();
   await capture(page, 'offline-tab');
   await page.goto('/sync');
-  await expect(page.getByText(t('sync.summary.offline'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('sync.summary.offline') })).toBeVisible();
   await capture(page, 'offline');
 
   await owner.request('PUT', `/workspaces/${owner.workspace.id}/members/${member.id}`, {
@@ -48,6 +48,9 @@ defineScenes('sync', async ({ t, openDevice, capture }) => {
   await page.unroute('**/sync/**');
   await clickButton(page, t('sync.syncNow'));
   await expect(page.getByText(t('errors.no_logbook_access'))).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', { name: t('sync.summary.uploadProgress') }),
+  ).toBeVisible();
   await capture(page, 'sending');
 
   await clickButton(page, /^Rebar count/);
@@ -57,14 +60,16 @@ defineScenes('sync', async ({ t, openDevice, capture }) => {
   await expect(page.getByText(t('sync.conflict.message'))).toBeVisible();
   await capture(page, 'entry-notice');
 
-  await page.unroute('**/media/*');
   await owner.request('DELETE', `/workspaces/${owner.workspace.id}/members/${member.id}`);
+  await page.unroute('**/media/*');
   await page.goto('/');
   await expect(page.getByText(t('sync.orphaned.title'))).toBeVisible();
   await capture(page, 'orphaned');
+  await clickButton(page, new RegExp(t('sync.pending.fileCount', { count: 2 })));
+  await capture(page, 'orphaned-files');
 
   const ownerPage = await openDevice(owner);
   await ownerPage.goto('/sync');
-  await expect(ownerPage.getByText(t('sync.summary.synced'))).toBeVisible();
+  await expect(ownerPage.getByRole('heading', { name: t('sync.summary.synced') })).toBeVisible();
   await capture(ownerPage, 'synced');
 });

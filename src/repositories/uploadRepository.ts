@@ -1,5 +1,5 @@
 /** The files that the server has not confirmed, in the order of their saves. */
-import type { EntityType, MediaReference } from '../api/types';
+import type { Attachment, EntityType, MediaReference } from '../api/types';
 import type { SqlValue } from '../database/connection';
 import type { SqlReader, Transaction } from '../database/Database';
 import { parseError, serializeError, type SyncError } from './outboxRepository';
@@ -13,6 +13,8 @@ export interface UploadOwner {
 
 export interface Upload extends UploadOwner {
   mediaId: string;
+  /** An entry's file has its whole attachment here, which outlives the user's access to the entry. */
+  reference: MediaReference | Attachment;
   bytes: number;
   uploadedBytes: number;
   /** `waiting` is held by the storage limit, and is tried on every sync. `failed` needs the user. */
@@ -30,10 +32,18 @@ export function queueUpload(
   transaction.execute(
     'uploads',
     `INSERT OR IGNORE INTO uploads
-      (media_id, workspace_id, entity_type, entity_id, change_id, bytes, uploaded_bytes, state)
-      SELECT media_id, ?, ?, ?, ?, ?, 0, 'pending' FROM local_files
+      (media_id, workspace_id, entity_type, entity_id, change_id, reference, bytes, uploaded_bytes, state)
+      SELECT media_id, ?, ?, ?, ?, ?, ?, 0, 'pending' FROM local_files
       WHERE media_id = ? AND state = 'unconfirmed'`,
-    [owner.workspaceId, owner.entityType, owner.entityId, changeId, reference.bytes, reference.id],
+    [
+      owner.workspaceId,
+      owner.entityType,
+      owner.entityId,
+      changeId,
+      JSON.stringify(reference),
+      reference.bytes,
+      reference.id,
+    ],
   );
 }
 
@@ -77,13 +87,19 @@ async function selectUploads(
   condition: string,
   parameters: SqlValue[] = [],
 ): Promise<Upload[]> {
-  const rows = await reader.query<Omit<Upload, 'error'> & { error: string | null }>(
+  const rows = await reader.query<
+    Omit<Upload, 'reference' | 'error'> & { reference: string; error: string | null }
+  >(
     `SELECT media_id AS mediaId, workspace_id AS workspaceId, entity_type AS entityType,
-      entity_id AS entityId, bytes, uploaded_bytes AS uploadedBytes, state, error
+      entity_id AS entityId, reference, bytes, uploaded_bytes AS uploadedBytes, state, error
       FROM uploads WHERE ${condition} ORDER BY rowid`,
     parameters,
   );
-  return rows.map(row => ({ ...row, error: parseError(row.error) }));
+  return rows.map(row => ({
+    ...row,
+    reference: JSON.parse(row.reference),
+    error: parseError(row.error),
+  }));
 }
 
 /** Returns the uploads that the server expects, and that have not failed. */

@@ -34,6 +34,7 @@ async function fetchPage(context: SyncContext, workspaceId: string, since: strin
   if (page?.workspace?.id !== workspaceId) {
     throw new AppError('network_unreachable', `The pull response is not a page of ${workspaceId}.`);
   }
+  context.status.setState({ isOnline: true });
   return page;
 }
 

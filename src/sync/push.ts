@@ -51,13 +51,15 @@ async function sendItems(
       signal: context.signal,
       timeout: getTransferTimeout(items.reduce((length, item) => length + item.length, 0)),
     });
-    return items.map((item, index) => {
+    const outcomes = items.map((item, index) => {
       const result = results?.[index];
       if (result?.change_id !== item.change.change_id) {
         throw new AppError('network_unreachable', `The push response lacks result ${index}.`);
       }
       return { ...result, item };
     });
+    context.status.setState({ isOnline: true });
+    return outcomes;
   } catch (error) {
     if (hasErrorCode(error, 'not_a_member')) {
       return items.map(item => ({ item, status: 403, error, record: null }));

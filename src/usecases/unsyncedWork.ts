@@ -120,10 +120,11 @@ async function removeAttachments(
   }
 }
 
-/** Gives up the record's held and failed uploads. */
+/** Gives up the record's held and failed uploads, or all of them if its workspace is gone. */
 export async function discardUploads(account: AccountContext, owner: UploadOwner): Promise<void> {
+  const isOrphaned = (await getWorkspace(account.database, owner.workspaceId)) === null;
   const uploads = (await listUploadsOfRecord(account.database, owner.entityId)).filter(
-    upload => upload.state !== 'pending',
+    upload => isOrphaned || upload.state !== 'pending',
   );
   await removeAttachments(account, owner, uploads);
   await account.database.write(transaction => {

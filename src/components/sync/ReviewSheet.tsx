@@ -34,7 +34,9 @@ export function ReviewSheet({
   const { t } = useTranslation();
   const account = useAccount();
   const problem = unsynced.problem && describeProblem(unsynced.problem);
-  const subject = unsynced.problem?.kind.startsWith('upload') ? 'uploads' : 'changes';
+  const concernsUploads =
+    unsynced.problem?.kind.startsWith('upload') ?? unsynced.operation === null;
+  const subject = concernsUploads ? 'uploads' : 'changes';
   const texts = listRecordTexts(unsynced);
 
   const retry = useAction(async () => {

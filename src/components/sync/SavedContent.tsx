@@ -66,19 +66,23 @@ function AttachmentRow({
 export function SavedContent({ unsynced }: { unsynced: UnsyncedRecord }) {
   const { t } = useTranslation();
   const texts = listRecordTexts(unsynced);
-  const attachments = getUnsyncedEntryContent(unsynced)?.attachments ?? [];
-  if (texts.length === 0) {
+  const attachments =
+    getUnsyncedEntryContent(unsynced)?.attachments ??
+    unsynced.uploads.flatMap(({ reference }) => ('type' in reference ? [reference] : []));
+  if (texts.length === 0 && attachments.length === 0) {
     return null;
   }
   return (
     <Section title={t('sync.review.content')}>
-      <Card>
-        {texts.map((text, index) => (
-          <Text key={index} selectable variant="secondary">
-            {text}
-          </Text>
-        ))}
-      </Card>
+      {texts.length > 0 && (
+        <Card>
+          {texts.map((text, index) => (
+            <Text key={index} selectable variant="secondary">
+              {text}
+            </Text>
+          ))}
+        </Card>
+      )}
       {attachments.length > 0 && (
         <ListGroup>
           {attachments.map(attachment => (

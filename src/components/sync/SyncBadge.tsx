@@ -20,11 +20,11 @@ interface Connection {
 
 function getPill(
   t: TFunction,
-  { pendingCount, attentionCount }: SyncOverview,
+  { pendingCount, problemCount, attentionCount }: SyncOverview,
   connection: Connection,
 ): ComponentProps<typeof Pill> {
   if (!connection.isOnline) {
-    const count = pendingCount + attentionCount;
+    const count = pendingCount + problemCount;
     const label = count > 0 ? t('sync.badge.offlinePending', { count }) : t('sync.badge.offline');
     return { label, tone: 'neutral', icon: 'cloud-offline-outline' };
   }

@@ -71,7 +71,10 @@ export function listRecordTexts(unsynced: UnsyncedRecord): string[] {
 }
 
 /** Names the kind of action, such as "New entry". */
-export function describeOperation({ entityType, operation }: UnsyncedRecord): string {
+export function describeOperation({ entityType, operation, uploads }: UnsyncedRecord): string {
+  if (entityType === 'entry' && operation === null) {
+    return t('sync.pending.fileCount', { count: uploads.length });
+  }
   switch (operation) {
     case 'create_entry':
     case 'delete_entry':

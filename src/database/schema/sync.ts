@@ -57,6 +57,7 @@ export const SYNC_SCHEMA = [
     entity_type TEXT NOT NULL,
     entity_id TEXT NOT NULL,
     change_id TEXT,
+    reference TEXT NOT NULL,
     bytes INTEGER NOT NULL,
     uploaded_bytes INTEGER NOT NULL,
     state TEXT NOT NULL,

@@ -90,6 +90,25 @@ describe('a rejected change', () => {
   });
 });
 
+it('keeps a photo reachable when its entry synced before the user was removed', async () => {
+  const { owner, logbookId } = await createWorkspace();
+  const member = await owner.addMember('member');
+  const device = await TestDevice.open(member);
+  const photo = await importPhoto(device.media);
+  await addEntry(device, logbookId, { attachments: [photo] });
+  device.uploadsOnWifiOnly = true;
+  device.setNetworkState({ isMetered: true });
+  await device.syncSuccessfully();
+
+  await owner.removeMember(member);
+  await device.syncSuccessfully();
+
+  expect(await listOrphanedRecords(device.database, member.id, 10)).toMatchObject([
+    { uploads: [{ reference: photo }] },
+  ]);
+  expect(await device.media.readBytes(owner.workspaceId, photo.id)).toHaveLength(photo.bytes);
+});
+
 describe('a logbook over the plan’s limit', () => {
   let owner, device, entryId;
 
