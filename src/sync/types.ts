@@ -26,7 +26,7 @@ export interface SyncStatus {
   lastSyncedAt: string | null;
   /** Why the last sync failed, or null if it succeeded. */
   error: unknown;
-  /** The latest plan limit that held a change or an upload. */
+  /** The plan limit that held a change or an upload, until the app has shown its prompt. */
   limitError: AppError | null;
   /** True while files wait because the network is metered and uploads need Wi-Fi. */
   isWaitingForWifi: boolean;

@@ -38,6 +38,8 @@ export function ReviewSheet({
     unsynced.problem?.kind.startsWith('upload') ?? unsynced.operation === null;
   const subject = concernsUploads ? 'uploads' : 'changes';
   const texts = listRecordTexts(unsynced);
+  const title = getRecordTitle(unsynced);
+  const operation = describeOperation(unsynced);
 
   const retry = useAction(async () => {
     onClose();
@@ -79,11 +81,7 @@ export function ReviewSheet({
   ];
 
   return (
-    <Sheet
-      title={getRecordTitle(unsynced)}
-      subtitle={describeOperation(unsynced)}
-      onClose={onClose}
-    >
+    <Sheet title={title} subtitle={operation === title ? undefined : operation} onClose={onClose}>
       {problem && (
         <Notice
           tone={problem.tone}

@@ -53,15 +53,12 @@ function getPill(
 /** Opens the upgrade prompt when a plan limit first holds a change or an upload. */
 function useLimitPrompt(): void {
   const { sync } = useAccount();
-  useEffect(
-    () =>
-      sync.status.subscribe((status, previousStatus) => {
-        if (status.limitError !== previousStatus.limitError) {
-          showUpgradePromptFor(status.limitError);
-        }
-      }),
-    [sync],
-  );
+  const limitError = useSyncStatus(status => status.limitError);
+  useEffect(() => {
+    if (showUpgradePromptFor(limitError)) {
+      sync.status.setState({ limitError: null });
+    }
+  }, [sync, limitError]);
 }
 
 /** Synced, the pending count, or Offline. It opens the Sync status screen. */
