@@ -9,6 +9,10 @@ function createMetroConfig(projectRoot) {
     /[\\/](\.venv|\.mypy_cache|bench[\\/]node_modules)[\\/]/,
     new RegExp(`^${__dirname}/output/`),
   ];
+  // A module is evaluated at its first use, which keeps most screens out of the app's start.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   // Babel inlines these settings. Without them in the cache key, a build keeps an earlier build's URLs.
   config.cacheVersion += Object.entries(process.env)
     .filter(([name]) => /^EXPO_PUBLIC_\w+_URL$/.test(name))
