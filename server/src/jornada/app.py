@@ -38,6 +38,9 @@ from jornada.team.router import router as team_router
 from jornada.transcription.router import router as transcription_router
 from jornada.workspaces.router import router as workspaces_router
 
+# A full push allocates about this many containers, nearly all freed by reference counting.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 ROUTERS = (
     accounts_router,
     auth_router,
@@ -62,6 +65,7 @@ ROUTERS = (
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # The objects of start-up never become garbage. Scanning them would pause each large push.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     async with app.state.event_hub.run_in_background():
         yield
     app.state.runtime.close()

@@ -117,6 +117,11 @@ def test_no_receipt_changes_the_plan_without_a_verifier(server, owner):
     assert (redeem_receipt(owner).json()["code"], pull_plan(owner)) == ("purchases_unavailable", "free")
 
 
+def test_the_production_entry_point_refuses_the_receipt_of_the_fake_store(deployment):
+    owner = deployment.start_api().create_owner(plan="free")
+    assert (redeem_receipt(owner).json()["code"], pull_plan(owner)) == ("purchases_unavailable", "free")
+
+
 def test_a_purchase_does_not_shorten_an_unlimited_subscription(server):
     assert redeem_receipt(server.create_owner(plan="pro")).json()["pro_ends_at"] is None
 

@@ -28,7 +28,9 @@ export const ENTRY_SCHEMA = [
   `CREATE INDEX entries_by_logbook
     ON entries (logbook_id, workspace_id, is_deleted, local_timestamp, id, edited_at)`,
   // A search of all logbooks reads in this order, and so stops at its first full page.
-  'CREATE INDEX entries_by_time ON entries (workspace_id, local_timestamp, id) WHERE is_deleted = 0',
+  // With the text in the index, a scan for a rare word reads no table row but its matches.
+  `CREATE INDEX entries_by_time
+    ON entries (workspace_id, local_timestamp, id, is_deleted, search_text) WHERE is_deleted = 0`,
   `CREATE INDEX entries_by_currency
     ON entries (logbook_id, workspace_id, is_deleted, currency, amount_direction, amount_cents)
     WHERE currency IS NOT NULL`,

@@ -109,6 +109,15 @@ export function EntryForm({
   );
   const draftStatus = useDraftAutosave(draft, isDirty, saving.isBusy || isSaved);
 
+  /** Formik renders the form several times before it submits, so only an invalid form goes through it. */
+  function submitForm() {
+    if (Object.keys(findFormProblems(form.values)).length === 0) {
+      saving.run(form.values);
+    } else {
+      void form.submitForm();
+    }
+  }
+
   const openCamera = useEffectEvent(() => {
     onCameraOpened();
     capture.takePhoto();
@@ -147,7 +156,7 @@ export function EntryForm({
         label={t('entries.editor.save')}
         disabled={capture.pendingCount > 0}
         isBusy={form.isSubmitting || saving.isBusy || isSaved}
-        onPress={form.submitForm}
+        onPress={submitForm}
       />
     </Stack>
   );
