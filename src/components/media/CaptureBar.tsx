@@ -10,7 +10,7 @@ function CaptureButton(props: { icon: IconName; label: string; onPress: () => vo
   return (
     <Card onPress={props.onPress} style={styles.button}>
       <Icon name={props.icon} size={22} color="link" />
-      <Text variant="captionStrong" color="link" align="center">
+      <Text maxFontSizeMultiplier={1.4} variant="captionStrong" color="link" align="center">
         {props.label}
       </Text>
     </Card>

@@ -48,6 +48,7 @@ const TRACK_PADDING = 3;
 const useStyles = createStyles(colors => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: TRACK_PADDING,
     borderRadius: radius.md,
     backgroundColor: colors.surfaceAlt,

@@ -19,7 +19,7 @@ export function StatTile({ value, label, color, onPress }: StatTileProps) {
       <Text variant="title" isNumeric>
         {value}
       </Text>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Card>

@@ -9,7 +9,7 @@ import {
   moveOccurrence,
 } from '../../../domain/entries/occurrence';
 import { formatOccurrence } from '../../../i18n/entryTexts';
-import { radius, sizes, spacing } from '../../../theme';
+import { radius, sizes, spacing, useIsWide } from '../../../theme';
 import {
   BareInput,
   Button,
@@ -75,6 +75,7 @@ function OccurrenceSheet({ onClose }: { onClose: () => void }) {
 export function NoteCard() {
   const { t } = useTranslation();
   const { values, changeValues, getError, getTextProps } = useEntryForm();
+  const isWide = useIsWide();
   const [isChoosingTime, setIsChoosingTime] = useState(false);
   const { error: textError, ...textProps } = getTextProps('text');
   const time = formatOccurrence(values.occurred, { isShort: true });
@@ -92,6 +93,8 @@ export function NoteCard() {
       </Touchable>
       <BareInput
         multiline
+        // On a phone the keyboard would cover the camera button.
+        autoFocus={isWide && !values.title}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         variant="title"
