@@ -5,7 +5,7 @@ import { defineScenes } from '../support/scenes';
 defineScenes('reports', async ({ t, isWide, openDemo, openDevice, capture }) => {
   const page = await openDemo();
   await page.goto('/reports');
-  await clickButton(page, new RegExp(`^${t('search.filters.logbook')}`));
+  await clickButton(page, new RegExp(`^${t('search.filters.logbook')} `));
   await page.getByRole('radio', { name: 'North Bridge site' }).click();
   await capture(page, 'builder');
 
